@@ -8,12 +8,12 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**'];
 const ADAPTER_IMPLEMENTATIONS = ['adapters/device', 'adapters/firebase', 'modules'];
 const FOUNDATION = ['lib', 'packages'];
 const APP_STATE = [...FOUNDATION, 'adapters', 'stores', 'locales'];
-const APP_UI = [...APP_STATE, 'services', 'contexts', 'components', 'theme'];
+const APP_UI = [...APP_STATE, 'services', 'components', 'theme'];
 
 /** Each directory, with the other directories that it may import. */
 const ALLOWED_IMPORTS = {
   app: ['features', 'lib'],
-  features: APP_UI,
+  features: [...APP_UI, 'contexts'],
   contexts: APP_UI,
   components: ['theme'],
   theme: [],
