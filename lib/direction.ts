@@ -1,5 +1,5 @@
-const FULL_TURN_DEG = 360;
-const HALF_TURN_DEG = 180;
+import { computeShortestTurnDeg } from './geo';
+
 const SECTOR_WIDTH_DEG = 45;
 /** How far an angle must pass a sector's edge to leave it, so that compass noise changes no text. */
 const SECTOR_HYSTERESIS_DEG = 4;
@@ -29,13 +29,6 @@ const COMPASS_SECTORS = [
 
 export type DirectionSector = (typeof RELATIVE_SECTORS | typeof COMPASS_SECTORS)[number];
 
-/** The shortest signed turn from `fromDeg` to `toDeg`, in [-180, 180). Clockwise is positive. */
-export function computeTurnDeg(fromDeg: number, toDeg: number): number {
-  const differenceDeg = toDeg - fromDeg;
-  const fullTurnCount = Math.floor((differenceDeg + HALF_TURN_DEG) / FULL_TURN_DEG);
-  return differenceDeg - fullTurnCount * FULL_TURN_DEG;
-}
-
 /**
  * The 45° sector that contains `bearingDeg`: relative to `headingDeg`, or a compass point when
  * `headingDeg` is null. `previousSector` is kept while the angle is just outside it.
@@ -51,7 +44,7 @@ export function getDirectionSector(
 
   function getOffsetDeg(sector: DirectionSector): number {
     const offsetDeg = Math.abs(
-      computeTurnDeg(sectors.indexOf(sector) * SECTOR_WIDTH_DEG, angleDeg),
+      computeShortestTurnDeg(sectors.indexOf(sector) * SECTOR_WIDTH_DEG, angleDeg),
     );
     // The bias applies on both sides of an edge, so the edge moves by half of it.
     return sector === previousSector ? offsetDeg - 2 * SECTOR_HYSTERESIS_DEG : offsetDeg;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { DirectionSector } from '@/lib/direction';
-import { formatDistanceLabel } from '@/lib/distanceLabel';
+import { formatDistanceParts } from '@/lib/distanceLabel';
 
 interface DirectionText {
   /** "Ahead, to your right", or "To the north-east" without a compass. */
@@ -16,9 +16,8 @@ export function useDirectionText(): DirectionText {
   const { t } = useTranslation('direct');
 
   function formatSpokenDistance(distanceM: number): string {
-    const label = formatDistanceLabel(distanceM);
-    const count = Number.parseFloat(label);
-    return t(label.endsWith('km') ? 'spoken.kilometres' : 'spoken.metres', { count });
+    const { value, unit } = formatDistanceParts(distanceM);
+    return t(unit === 'km' ? 'spoken.kilometres' : 'spoken.metres', { count: Number(value) });
   }
 
   return {

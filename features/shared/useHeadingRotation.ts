@@ -2,13 +2,12 @@ import { useEffect, useRef, useState } from 'react';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { computeTurnDeg } from '@/lib/direction';
-
-const TURN_DURATION_MS = 200;
+import { computeShortestTurnDeg } from '@/lib/geo';
+import { durationsMs } from '@/theme';
 
 /** Under Reduce Motion, Reanimated's default makes this jump straight to `targetDeg`. */
 function animateTurn(targetDeg: number): number {
-  return withTiming(targetDeg, { duration: TURN_DURATION_MS, easing: Easing.out(Easing.quad) });
+  return withTiming(targetDeg, { duration: durationsMs.normal, easing: Easing.out(Easing.quad) });
 }
 
 /**
@@ -24,7 +23,7 @@ export function useHeadingRotation(): SharedValue<number> {
     let targetDeg = rotationDeg.get();
 
     function followHeading(): void {
-      targetDeg += computeTurnDeg(targetDeg, headingStore.getState().headingDeg ?? 0);
+      targetDeg += computeShortestTurnDeg(targetDeg, headingStore.getState().headingDeg ?? 0);
       rotationDeg.set(animateTurn(targetDeg));
     }
 
@@ -41,7 +40,7 @@ export function useBearingRotation(bearingDeg: number): SharedValue<number> {
   const targetDeg = useRef(bearingDeg);
 
   useEffect(() => {
-    targetDeg.current += computeTurnDeg(targetDeg.current, bearingDeg);
+    targetDeg.current += computeShortestTurnDeg(targetDeg.current, bearingDeg);
     rotationDeg.set(animateTurn(targetDeg.current));
   }, [bearingDeg, rotationDeg]);
 
