@@ -1,0 +1,15 @@
+export { createCrew } from './createCrew';
+export { createInvitation } from './createInvitation';
+export { deleteAccount } from './deleteAccount';
+export { deleteCrew } from './deleteCrew';
+export { getMembershipStatus } from './getMembershipStatus';
+export { joinCrew } from './joinCrew';
+export { leaveCrew } from './leaveCrew';
+export { notifyArrival } from './notifyArrival';
+export { notifyMeetingPointChange } from './notifyMeetingPointChange';
+export { previewInvitation } from './previewInvitation';
+export { removeMember } from './removeMember';
+export { replaceInvitation } from './replaceInvitation';
+export { sendFindRequest } from './sendFindRequest';
+export { stopInvitations } from './stopInvitations';
+export { transferOrganizerRole } from './transferOrganizerRole';
