@@ -14,7 +14,7 @@ export function getActiveStatus(statusUpdate: StatusUpdate, nowMs: number): Memb
 /** True if `arrival` is at this meeting point, and not at one that was since moved or cleared. */
 export function isArrivalAtMeetingPoint(
   arrival: Pick<Arrival, 'target' | 'meetingPointSetAtMs'>,
-  meetingPoint: MeetingPoint | null,
+  meetingPoint: Pick<MeetingPoint, 'setAtMs'> | null,
 ): boolean {
   return arrival.target === MEETING_TARGET && arrival.meetingPointSetAtMs === meetingPoint?.setAtMs;
 }
