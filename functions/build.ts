@@ -3,8 +3,11 @@ import path from 'node:path';
 import { buildSync } from 'esbuild';
 
 import { dependencies } from './package.json';
+import { writePlaceIndex } from './src/places/writePlaceIndex';
 
 const outputDirectory = path.join(__dirname, 'build');
+
+writePlaceIndex(outputDirectory);
 
 // Cloud Build installs `dependencies`; everything else, packages/shared included, is bundled.
 buildSync({

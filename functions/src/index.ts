@@ -10,6 +10,7 @@ export { notifyMeetingPointChange } from './notifyMeetingPointChange';
 export { previewInvitation } from './previewInvitation';
 export { removeMember } from './removeMember';
 export { replaceInvitation } from './replaceInvitation';
+export { searchPlaces } from './searchPlaces';
 export { sendFindRequest } from './sendFindRequest';
 export { stopInvitations } from './stopInvitations';
 export { transferOrganizerRole } from './transferOrganizerRole';
