@@ -1,0 +1,44 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+
+import type { NativeViews } from '@/adapters';
+import { HapticsContext } from '@/components/ui';
+import type { Services } from '@/services/types';
+import { ThemeProvider } from '@/theme';
+
+import { NativeViewsContext } from './NativeViewsContext';
+import { ServicesContext } from './ServicesContext';
+
+interface AppProvidersProps {
+  services: Services;
+  views: NativeViews;
+  children: ReactNode;
+}
+
+/** Everything that a screen needs, except the safe-area insets and the router above it. */
+export function AppProviders({ services, views, children }: AppProvidersProps): ReactElement {
+  const appearance = useStore(services.stores.profile, (profile) => profile.appearance);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+
+  return (
+    <ServicesContext value={services}>
+      <NativeViewsContext value={views}>
+        <I18nextProvider i18n={services.i18n}>
+          <HapticsContext value={services.device.haptics}>
+            <ThemeProvider scheme={appearance === 'system' ? systemScheme : appearance}>
+              <GestureHandlerRootView style={styles.root}>
+                <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+              </GestureHandlerRootView>
+            </ThemeProvider>
+          </HapticsContext>
+        </I18nextProvider>
+      </NativeViewsContext>
+    </ServicesContext>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });
