@@ -38,7 +38,12 @@ export function createStores(): Stores {
       shouldRunBackgroundTask: false,
       mayUseRadios: false,
     })),
-    connection: createStore<ConnectionState>(() => ({ isRadioConnected: true, isOffline: false })),
+    connection: createStore<ConnectionState>(() => ({
+      isRadioConnected: true,
+      isOffline: false,
+      recoveryCount: 0,
+      signedInUid: null,
+    })),
     crew: createStore(() => EMPTY_CREW_STATE),
     device: createStore<DeviceState>(() => ({
       isForeground: false,

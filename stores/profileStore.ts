@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { appearanceSchema } from '@/lib/model';
 import { sharingStateSchema } from '@/packages/shared';
 
-const membershipSchema = z.object({
+export const membershipSchema = z.object({
   crewId: z.string(),
   uid: z.string(),
   joinedAtMs: z.number(),
@@ -28,7 +28,8 @@ export const profileSchema = z.object({
   /** Null from the start of a sharing-state write until it is acknowledged. */
   acknowledgedSharingState: sharingStateSchema.nullable(),
   sharingRevision: z.number(),
-  /** When the server last acknowledged a position. */
+  /** When the latest position write started, and when the latest acknowledged one did. */
+  lastSentAtMs: z.number().nullable(),
   lastDeliveredAtMs: z.number().nullable(),
   backgroundUpdateCount: z.number(),
   /** The `createdAtMs` of the newest notification that was handled. */
@@ -47,11 +48,16 @@ export const NO_CREW_PROFILE_FIELDS = {
   joinedAtMs: 0,
   sharingEndsAtMs: null,
   acknowledgedSharingState: null,
+  lastSentAtMs: null,
   lastDeliveredAtMs: null,
   backgroundUpdateCount: 0,
   notificationCursorMs: 0,
   isSetupCardDismissed: false,
 } satisfies Partial<Profile>;
+
+export function getMembership({ activeCrewId, uid, joinedAtMs }: Profile): Membership | null {
+  return activeCrewId && uid ? { crewId: activeCrewId, uid, joinedAtMs } : null;
+}
 
 export const DEFAULT_PROFILE: Profile = {
   ...NO_CREW_PROFILE_FIELDS,

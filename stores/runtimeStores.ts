@@ -36,8 +36,12 @@ export interface CollectionState {
 
 export interface ConnectionState {
   isRadioConnected: boolean;
-  /** True while the radio is off or the latest request got no reply. */
+  /** True while the radio is off, the latest request got no reply, or a position cannot be sent. */
   isOffline: boolean;
+  /** Increases on a connectivity event, and on the first reply after a failure. */
+  recoveryCount: number;
+  /** Null until this process has signed in. */
+  signedInUid: string | null;
 }
 
 export interface TimeState {
