@@ -49,6 +49,9 @@ export const sizes = {
   sheetHandleHeight: 4,
   qrCode: 260,
   scannerWindow: 250,
+  radarDial: 256,
+  radarDialCompact: 148,
+  signalBar: 6,
   /** Below this window height, screens shrink their illustrations and headlines. */
   compactWindowHeight: 700,
 } as const;

@@ -3,7 +3,7 @@ import { deriveKey } from '@/lib/keyDerivation';
 import { selectTargetBand, SIGNAL_LEVEL_BY_BAND, type RadarState } from '@/stores/radarStore';
 
 import type { CrewCredentials, ServiceContext } from '../context';
-import { runStoreEffect } from './storeEffect';
+import { combineSubscriptions, runWhile } from '../runWhile';
 import { startProximityScan } from './proximityScan';
 import { computeRadarIdentifier, getWindowIndex } from './radarIdentifiers';
 import type { ScanScheduler } from './scanScheduler';
@@ -11,23 +11,27 @@ import type { ScanScheduler } from './scanScheduler';
 /** Advertises this phone's identifier, and replaces it with each window and each new salt. */
 function runAdvertising(context: ServiceContext, { crewKey, uid }: CrewCredentials): Unsubscribe {
   const { crew, radar, time } = context.stores;
-  return runStoreEffect({
-    sources: [crew, radar, time],
-    getInput() {
-      const [keySalt] = crew.getState().keySalts;
-      if (keySalt === undefined || radar.getState().bluetoothPower !== 'on') return null;
-      return { keySalt, windowIndex: getWindowIndex(context.getCorrectedNowMs()) };
-    },
-    start({ keySalt, windowIndex }) {
+  function advertiseIdentifier(radarKey: Uint8Array, windowIndex: number): Unsubscribe {
+    radar.setState({ hasAdvertisingFailed: false });
+    const serviceUuid = computeRadarIdentifier(radarKey, windowIndex, uid);
+    return context.adapters.bluetooth.advertise(serviceUuid, (error) => {
+      context.reportError('radar.advertise', error);
+      radar.setState({ hasAdvertisingFailed: true });
+    });
+  }
+
+  return runWhile(
+    [crew],
+    () => crew.getState().keySalts[0],
+    (keySalt) => {
       const radarKey = deriveKey(crewKey, keySalt, 'radar');
-      const serviceUuid = computeRadarIdentifier(radarKey, windowIndex, uid);
-      radar.setState({ hasAdvertisingFailed: false });
-      return context.adapters.bluetooth.advertise(serviceUuid, (error) => {
-        context.reportError('radar.advertise', error);
-        radar.setState({ hasAdvertisingFailed: true });
-      });
+      return runWhile(
+        [time],
+        () => getWindowIndex(context.getCorrectedNowMs()),
+        (windowIndex) => advertiseIdentifier(radarKey, windowIndex),
+      );
     },
-  });
+  );
 }
 
 function getTargetSignalLevel(state: RadarState): number {
@@ -51,22 +55,16 @@ export function runBluetooth(
   scheduler: ScanScheduler,
 ): Unsubscribe {
   const { radar } = context.stores;
-  const subscriptions = [
-    context.adapters.bluetooth.watchPower((bluetoothPower) => radar.setState({ bluetoothPower })),
-    runAdvertising(context, credentials),
-    runStoreEffect({
-      sources: [radar],
-      getInput() {
-        const { bluetoothPower, isRadarOpen } = radar.getState();
-        return isRadarOpen && bluetoothPower === 'on' ? credentials : null;
-      },
-      start: () => startProximityScan(context, credentials, scheduler),
-    }),
+  const isPoweredOn = (): boolean => radar.getState().bluetoothPower === 'on';
+  return combineSubscriptions([
     runTargetHaptics(context),
-  ];
-
-  return () => {
-    subscriptions.forEach((unsubscribe) => unsubscribe());
-    radar.setState({ bluetoothPower: 'unknown' });
-  };
+    runWhile([radar], isPoweredOn, () => runAdvertising(context, credentials)),
+    runWhile(
+      [radar],
+      () => isPoweredOn() && radar.getState().isRadarOpen,
+      () => startProximityScan(context, credentials, scheduler),
+    ),
+    context.adapters.bluetooth.watchPower((bluetoothPower) => radar.setState({ bluetoothPower })),
+    () => radar.setState({ bluetoothPower: 'unknown' }),
+  ]);
 }

@@ -2,8 +2,8 @@ import type { Unsubscribe } from '@/adapters';
 import { selectTargetBand } from '@/stores/radarStore';
 
 import type { CrewCredentials, ServiceContext } from '../context';
+import { combineSubscriptions, runWhile } from '../runWhile';
 import { runBluetooth } from './bluetoothEffects';
-import { runStoreEffect } from './storeEffect';
 import { startRangingCoordinator, type RangingCoordinator } from './rangingCoordinator';
 import { createScanScheduler } from './scanScheduler';
 
@@ -41,20 +41,24 @@ export function createRadarService(context: ServiceContext): RadarService {
     );
   }
 
-  /** Runs `start` for the active membership while the radios may run and `isEnabled` holds. */
-  function runWhilePermitted(
-    isEnabled: () => boolean,
-    start: (credentials: CrewCredentials) => Unsubscribe,
-  ): Unsubscribe {
-    return runStoreEffect({
-      sources: [collection, profile, radar, session],
-      getInput() {
-        const isPermitted = radar.getState().bluetoothPermission === 'granted';
-        const mayRun = collection.getState().mayUseRadios && isPermitted && isEnabled();
-        return mayRun ? context.getCredentials() : null;
-      },
-      start,
-    });
+  /** The crew whose radios may run now, or null. */
+  function getRadioCrewId(): string | null {
+    const isPermitted = radar.getState().bluetoothPermission === 'granted';
+    if (!isPermitted || !collection.getState().mayUseRadios) return null;
+    return context.getCredentials()?.crewId ?? null;
+  }
+
+  function runRadios(): Unsubscribe {
+    const credentials = context.getCredentials();
+    if (!credentials) throw new Error('runRadios was called without credentials');
+    return combineSubscriptions([
+      runWhile(
+        [radar],
+        () => radar.getState().isUwbSupported,
+        () => runRanging(credentials),
+      ),
+      runBluetooth(context, credentials, scanScheduler),
+    ]);
   }
 
   function runRanging(credentials: CrewCredentials): Unsubscribe {
@@ -80,19 +84,14 @@ export function createRadarService(context: ServiceContext): RadarService {
 
   return {
     start() {
-      const subscriptions = [
+      refreshCapabilitiesInForeground();
+      return combineSubscriptions([
         device.subscribe((state, previous) => {
           if (state.isForeground !== previous.isForeground) refreshCapabilitiesInForeground();
         }),
-        runWhilePermitted(
-          () => true,
-          (credentials) => runBluetooth(context, credentials, scanScheduler),
-        ),
-        runWhilePermitted(() => radar.getState().isUwbSupported, runRanging),
+        runWhile([collection, profile, radar, session], getRadioCrewId, runRadios),
         radar.subscribe(findTargetWhenHeard),
-      ];
-      refreshCapabilitiesInForeground();
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+      ]);
     },
 
     async requestPermission() {

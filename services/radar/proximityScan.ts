@@ -4,6 +4,7 @@ import type { Unsubscribe } from '@/adapters';
 import type { NearbyMember } from '@/stores/radarStore';
 
 import type { CrewCredentials, ServiceContext } from '../context';
+import { repeatEvery } from '../runWhile';
 import { buildIdentifierTable, getWindowIndex } from './radarIdentifiers';
 import type { ScanScheduler } from './scanScheduler';
 import { createSignalTracker, ENTRY_EXPIRY_MS, TICK_INTERVAL_MS } from './signalTracker';
@@ -26,7 +27,6 @@ export function startProximityScan(
   let uidByIdentifier = new Map<string, string>();
   let tableKey = '';
   let cancelSettleTimer: Unsubscribe | null = null;
-  let cancelTickTimer = clock.setTimer(TICK_INTERVAL_MS, handleTick);
 
   function refreshIdentifierTable(): void {
     const { keySalts, members } = crew.getState();
@@ -39,7 +39,6 @@ export function startProximityScan(
   }
 
   function handleTick(): void {
-    cancelTickTimer = clock.setTimer(TICK_INTERVAL_MS, handleTick);
     refreshIdentifierTable();
     const { members } = crew.getState();
     const nearbyMembers = tracker.advanceTick().filter(({ uid }) => uid in members);
@@ -49,6 +48,7 @@ export function startProximityScan(
   }
 
   refreshIdentifierTable();
+  const stopTicking = repeatEvery(clock, TICK_INTERVAL_MS, handleTick);
   const stopScan = scheduler.startScan({
     onStart() {
       cancelSettleTimer?.();
@@ -69,7 +69,7 @@ export function startProximityScan(
 
   return () => {
     stopScan();
-    cancelTickTimer();
+    stopTicking();
     cancelSettleTimer?.();
     radar.setState({ nearbyMembers: [], scanStatus: 'searching' });
   };

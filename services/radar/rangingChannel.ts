@@ -11,7 +11,10 @@ import {
 } from '@/lib/envelope';
 import { SECOND_MS } from '@/packages/shared';
 
+import { createTaskQueue } from '../concurrency';
 import type { CrewCredentials, ServiceContext } from '../context';
+import { runWhile } from '../runWhile';
+import { isTransportFailure } from '../sync/requests';
 
 export const REQUEST_LIFETIME_MS = 60 * SECOND_MS;
 
@@ -44,7 +47,8 @@ export function createRangingChannel(
 ): RangingChannel {
   const { crewListeners, crewWriter, random } = context.adapters;
   const author = { crewId, uid };
-  let previousWrite: Promise<unknown> = Promise.resolve();
+  const { connection } = context.stores;
+  const enqueueTask = createTaskQueue();
   let newestWrite: (() => Promise<void>) | null = null;
 
   function getEnvelopeContext(authorUid: string): EnvelopeContext {
@@ -54,12 +58,10 @@ export function createRangingChannel(
   /** Sends one request at a time, and skips a write that a newer one or a Leave has superseded. */
   function scheduleWrite(write: () => Promise<void>): Promise<void> {
     newestWrite = write;
-    const result = previousWrite.then(async () => {
+    return enqueueTask(async () => {
       const isCurrent = write === newestWrite && context.getCredentials()?.crewId === crewId;
       if (isCurrent) await context.sendRequest(write);
     });
-    previousWrite = Promise.allSettled([result]);
-    return result;
   }
 
   function decryptMessage(document: PayloadDocument): ReceivedMessage[] {
@@ -89,14 +91,19 @@ export function createRangingChannel(
 
     withdrawMessage() {
       // There is no retry: a request that stays behind expires.
-      scheduleWrite(() => crewWriter.deleteRangingSession(author)).catch((error: unknown) =>
-        context.reportError('radar.withdrawMessage', error),
-      );
+      scheduleWrite(() => crewWriter.deleteRangingSession(author)).catch((error: unknown) => {
+        if (!isTransportFailure(error)) context.reportError('radar.withdrawMessage', error);
+      });
     },
 
     observeMessages: (listener) =>
-      crewListeners.observeRangingSessions(author, (documents) =>
-        listener(documents.flatMap(decryptMessage)),
+      runWhile(
+        [connection],
+        () => connection.getState().signedInUid === uid,
+        () =>
+          crewListeners.observeRangingSessions(author, (documents) =>
+            listener(documents.flatMap(decryptMessage)),
+          ),
       ),
   };
 }

@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '@/adapters';
 
 import type { CrewCredentials, ServiceContext } from '../context';
+import { combineSubscriptions } from '../runWhile';
 import { RangingAttempt } from './rangingAttempt';
 import { createRangingChannel, type ReceivedMessage } from './rangingChannel';
 
@@ -115,7 +116,7 @@ export function startRangingCoordinator(
     reconcile();
   }
 
-  const subscriptions = [
+  const unsubscribe = combineSubscriptions([
     channel.observeMessages((receivedMessages) => {
       messages = receivedMessages;
       reconcile();
@@ -129,7 +130,7 @@ export function startRangingCoordinator(
     radar.subscribe((state, previous) => {
       if (state.targetUid !== previous.targetUid) handleTargetChange(previous.targetUid);
     }),
-  ];
+  ]);
 
   return {
     findTarget,
@@ -138,7 +139,7 @@ export function startRangingCoordinator(
       reconcile();
     },
     stop() {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
+      unsubscribe();
       closeAttempt();
       radar.setState({ precision: { status: 'idle' }, seekerUid: null });
     },

@@ -1,7 +1,8 @@
 import type { BluetoothRadio } from '@/adapters';
 import { computeDistanceM } from '@/lib/geo';
+import { repeatEvery } from '@/services/runWhile';
 
-import { promptForPermission, startPolling, type FakeRadioContext } from './fakeRadioContext';
+import { promptForPermission, type FakeRadioContext } from './fakeRadioContext';
 import { sampleRssiDbm } from './signalModel';
 
 const ADVERTISING_INTERVAL_MS = 200;
@@ -80,7 +81,7 @@ export function createFakeBluetoothRadio(context: FakeRadioContext): BluetoothRa
         const rssiDbm = sampleRssiDbm(computeDistanceM(position, frame.position), sampleNoise);
         if (rssiDbm !== null) onAdvertisement({ serviceUuid: frame.serviceUuid, rssiDbm });
       });
-      const stopPolling = startPolling(clock, ADVERTISING_INTERVAL_MS, () => {
+      const stopPolling = repeatEvery(clock, ADVERTISING_INTERVAL_MS, () => {
         if (isAccepted && isOperational())
           medium.send({ type: 'scan-request', scannerId: radioId });
       });

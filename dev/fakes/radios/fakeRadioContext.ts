@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { BluetoothPower, Clock, PermissionStatus, Unsubscribe } from '@/adapters';
+import type { BluetoothPower, Clock, PermissionStatus } from '@/adapters';
 import type { Coordinates } from '@/lib/model';
 
 import type { RadioMedium } from './radioMedium';
@@ -52,15 +52,4 @@ export function promptForPermission(
   activity.promptCount += 1;
   settings.setState({ [name]: promptAnswer });
   return promptAnswer;
-}
-
-export function startPolling(clock: Clock, intervalMs: number, poll: () => void): Unsubscribe {
-  let cancelTimer = clock.setTimer(intervalMs, handleTimer);
-
-  function handleTimer(): void {
-    cancelTimer = clock.setTimer(intervalMs, handleTimer);
-    poll();
-  }
-
-  return () => cancelTimer();
 }

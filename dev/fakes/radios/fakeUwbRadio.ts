@@ -1,9 +1,9 @@
 import type { Unsubscribe, UwbMeasurement, UwbObserver, UwbRadio, UwbRole } from '@/adapters';
-import { computeTurnDeg } from '@/lib/direction';
-import { computeBearingDeg, computeDistanceM } from '@/lib/geo';
+import { computeBearingDeg, computeDistanceM, computeShortestTurnDeg } from '@/lib/geo';
 import type { Coordinates } from '@/lib/model';
+import { repeatEvery } from '@/services/runWhile';
 
-import { promptForPermission, startPolling, type FakeRadioContext } from './fakeRadioContext';
+import { promptForPermission, type FakeRadioContext } from './fakeRadioContext';
 
 const RANGING_INTERVAL_MS = 200;
 const MAX_RANGE_M = 30;
@@ -34,7 +34,7 @@ export function createFakeUwbRadio(context: FakeRadioContext): UwbRadio {
     const hasDirection = settings.getState().uwbSupport === 'direction';
     return {
       distanceM: Math.max(0, distanceM + sampleNoise(DISTANCE_STANDARD_DEVIATION_M)),
-      azimuthDeg: hasDirection ? computeTurnDeg(getHeadingDeg() ?? 0, bearingDeg) : null,
+      azimuthDeg: hasDirection ? computeShortestTurnDeg(getHeadingDeg() ?? 0, bearingDeg) : null,
     };
   }
 
@@ -51,7 +51,7 @@ export function createFakeUwbRadio(context: FakeRadioContext): UwbRadio {
         medium.send({ type: 'ranging-response', destinationAddress: peerAddress, position });
       }
     });
-    const stopPolling = startPolling(clock, RANGING_INTERVAL_MS, () =>
+    const stopPolling = repeatEvery(clock, RANGING_INTERVAL_MS, () =>
       medium.send({
         type: 'ranging-request',
         sourceAddress: address,
