@@ -1,0 +1,81 @@
+.phone-screen * {
+  scrollbar-width: none;
+}
+
+.phone-screen input,
+.phone-screen textarea {
+  outline: none;
+}
+
+.status-bar,
+.home-indicator {
+  position: fixed;
+  z-index: 100000;
+  pointer-events: none;
+  mix-blend-mode: difference;
+  filter: grayscale(1);
+}
+
+.status-bar {
+  top: 0;
+  left: 10%;
+  color: #fff;
+  font:
+    600 14px / 47px system-ui,
+    sans-serif;
+}
+
+.status-bar::before {
+  content: attr(data-time);
+}
+
+.home-indicator {
+  bottom: 8px;
+  left: calc(50% - 67px);
+  width: 134px;
+  height: 5px;
+  border-radius: 3px;
+  background: #fff;
+}
+
+.map-credit {
+  position: absolute;
+  left: 16px;
+  margin-bottom: 6px;
+  font:
+    11px system-ui,
+    sans-serif;
+  pointer-events: none;
+}
+
+.camera-image {
+  position: absolute;
+  inset: 0;
+  background:
+    radial-gradient(circle at 20% 25%, #5b3f8c 0, transparent 35%),
+    radial-gradient(circle at 85% 45%, #1f6f6b 0, transparent 40%),
+    radial-gradient(circle at 35% 85%, #7a3d52 0, transparent 35%), #14181f;
+}
+
+.camera-image[data-torch='true'] {
+  filter: brightness(1.6);
+}
+
+/* A short screen has a home button and a low status bar, as in PhoneInsets.tsx. */
+@media (max-height: 700px) {
+  .status-bar {
+    left: calc(50% - 18px);
+    font-size: 12px;
+    line-height: 20px;
+  }
+
+  .home-indicator {
+    display: none;
+  }
+}
+
+.fixture-error {
+  padding: 48px 16px;
+  color: #b23a26;
+  white-space: pre-wrap;
+}
