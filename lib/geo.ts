@@ -4,7 +4,6 @@ export const EARTH_RADIUS_M = 6_371_000;
 
 /** 1.2 m/s. */
 const WALK_SPEED_M_PER_MINUTE = 72;
-const DIRECTION_SECTOR_COUNT = 8;
 
 export function convertToRadians(angleDeg: number): number {
   return (angleDeg * Math.PI) / 180;
@@ -72,10 +71,4 @@ export function offsetCoordinates(origin: Coordinates, eastM: number, northM: nu
 
 export function estimateWalkMinutes(distanceM: number): number {
   return Math.ceil(distanceM / WALK_SPEED_M_PER_MINUTE);
-}
-
-/** Returns the index, 0 to 7 clockwise, of the 45° sector of `angleDeg`. Sector 0 is centred on 0°. */
-export function getDirectionSector(angleDeg: number): number {
-  const sectorWidthDeg = 360 / DIRECTION_SECTOR_COUNT;
-  return Math.round(normalizeDeg(angleDeg) / sectorWidthDeg) % DIRECTION_SECTOR_COUNT;
 }

@@ -1,5 +1,6 @@
 import { base64urlnopad } from '@scure/base';
 
+import type { PlaceSearch } from '@/adapters';
 import { AppError } from '@/lib/appError';
 import { findSuccessor } from '@/lib/memberActivity';
 import {
@@ -21,15 +22,20 @@ import {
 } from './database';
 import { issueInvitation, requireInvitingCrew, stopInvitations } from './invitations';
 
-export type CallableHandlers = {
+type HandlerResult<Name extends CallableName> = Omit<CallableResponse<Name>, 'serverTimeMs'>;
+
+type CallableHandlers = {
   [Name in CallableName]: (
     request: CallableRequest<Name>,
     callerUid: string,
-  ) => Omit<CallableResponse<Name>, 'serverTimeMs'>;
+  ) => HandlerResult<Name> | Promise<HandlerResult<Name>>;
 };
 
 /** The in-memory counterparts of the Cloud Functions in `functions/src`. */
-export function createCallableHandlers(database: Database): CallableHandlers {
+export function createCallableHandlers(
+  database: Database,
+  placeSearch: PlaceSearch,
+): CallableHandlers {
   return {
     createCrew: (request, callerUid) => createCrew(database, request, callerUid),
     joinCrew: (request, callerUid) => joinCrew(database, request, callerUid),
@@ -119,7 +125,7 @@ export function createCallableHandlers(database: Database): CallableHandlers {
       return {};
     },
 
-    searchPlaces: () => ({ places: [] }),
+    searchPlaces: async ({ query }) => ({ places: await placeSearch.searchPlaces(query) }),
 
     sendFindRequest({ crewId }, callerUid) {
       const crew = database.crews.get(crewId);

@@ -8,6 +8,7 @@ import {
 } from '@/packages/shared';
 
 import { createEmitter } from '../emitter';
+import { createFakePlaceSearch, type FakePlaceSearch } from '../fakePlaceSearch';
 import { createManualClock, type ManualClock } from '../manualClock';
 import { createCallableHandlers } from './callableHandlers';
 import { applyCrewWrite, type CrewWrite } from './crewWrites';
@@ -23,13 +24,15 @@ export interface FakeServer {
   database: Database;
   /** Every write that passed the rules, oldest first. */
   acceptedWrites: AcceptedWrite[];
+  /** Answers the `searchPlaces` callable. */
+  placeSearch: FakePlaceSearch;
   setSignUpQuotaExceeded(isExceeded: boolean): void;
   signUp(): string;
   call<Name extends CallableName>(
     name: Name,
     request: CallableRequest<Name>,
     callerUid: string | null,
-  ): CallableResponse<Name>;
+  ): Promise<CallableResponse<Name>>;
   write(write: CrewWrite, callerUid: string | null): void;
   /** Null unless `callerUid` is a member. */
   readCrew(crewId: string, callerUid: string | null): CrewRecord | null;
@@ -39,7 +42,8 @@ export interface FakeServer {
 
 export function createFakeServer(clock: ManualClock = createManualClock()): FakeServer {
   const database = createDatabase(clock);
-  const handlers = createCallableHandlers(database);
+  const placeSearch = createFakePlaceSearch();
+  const handlers = createCallableHandlers(database, placeSearch);
   const changes = createEmitter();
   const acceptedWrites: AcceptedWrite[] = [];
   let isSignUpQuotaExceeded = false;
@@ -48,6 +52,7 @@ export function createFakeServer(clock: ManualClock = createManualClock()): Fake
     clock,
     database,
     acceptedWrites,
+    placeSearch,
     setSignUpQuotaExceeded(isExceeded) {
       isSignUpQuotaExceeded = isExceeded;
     },
@@ -57,12 +62,12 @@ export function createFakeServer(clock: ManualClock = createManualClock()): Fake
       database.accountUids.add(uid);
       return uid;
     },
-    call(name, request, callerUid) {
+    async call(name, request, callerUid) {
       if (callerUid === null) throw new AppError('unauthenticated');
       if (!callableSchemas[name].request.safeParse(request).success) {
         throw new AppError('invalid-request');
       }
-      const response = handlers[name](request, callerUid);
+      const response = await handlers[name](request, callerUid);
       changes.emit();
       return { ...response, serverTimeMs: clock.getNowMs() } as CallableResponse<typeof name>;
     },

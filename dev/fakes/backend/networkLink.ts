@@ -38,7 +38,11 @@ export interface NetworkLink {
   setMode(mode: LinkMode, delayMs?: number): void;
   subscribe(onModeChange: (mode: LinkMode) => void): Unsubscribe;
   /** Runs `handleOnServer` if and when the request arrives. */
-  send<Result>(name: RequestName, body: unknown, handleOnServer: () => Result): Promise<Result>;
+  send<Result>(
+    name: RequestName,
+    body: unknown,
+    handleOnServer: () => Result | Promise<Result>,
+  ): Promise<Result>;
 }
 
 export function createNetworkLink(clock: Clock): NetworkLink {
