@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { MapCamera } from '@/adapters';
+import { Text } from '@/components/ui';
+import { formatDistanceLabel } from '@/lib/distanceLabel';
+import { sizes, useTheme } from '@/theme';
+
+import { computeScale } from './layout/mapScale';
+
+const MAX_WIDTH = 130;
+
+export function ScaleBar({ camera }: { camera: MapCamera }): ReactElement {
+  const { t } = useTranslation('map');
+  const borderColor = useTheme().colors.textSecondary;
+  const { distanceM, width } = computeScale(camera.center.lat, camera.zoom, MAX_WIDTH);
+  const distance = formatDistanceLabel(distanceM);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('controls.scale', { distance })}
+      style={[styles.bar, { width, borderColor }]}
+    >
+      <Text variant="caption" tone="secondary" align="center" allowFontScaling={false} isTabular>
+        {distance}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderWidth: sizes.focusRing, borderTopWidth: 0, pointerEvents: 'none' },
+});

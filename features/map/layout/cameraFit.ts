@@ -1,0 +1,63 @@
+import type { MapCamera } from '@/adapters';
+import { offsetCoordinates } from '@/lib/geo';
+import { fitCamera, type ViewportSize } from '@/lib/mapProjection';
+import type { Coordinates, Fix } from '@/lib/model';
+import type { Stores } from '@/stores/createStores';
+
+import { isPoorFix } from '../poorFix';
+
+const MAX_FIT_ZOOM = 17;
+const WORLD_CAMERA: MapCamera = { center: { lat: 20, lon: 0 }, zoom: 1 };
+/** Room for a marker or the pin at the edge. The right side also holds the map's controls. */
+const MARKER_MARGIN = { top: 64, right: 104, bottom: 72, left: 64 };
+/** The margins shrink on a small phone, so that they leave this share of the visible height. */
+const MIN_CONTENT_HEIGHT_RATIO = 0.3;
+
+export interface MapViewport extends ViewportSize {
+  /** The heights that the top controls and the collapsed sheet cover. */
+  topInset: number;
+  bottomInset: number;
+}
+
+/** A poor fix is framed with its whole accuracy ring. */
+function listOwnPoints(ownFix: Fix | null): Coordinates[] {
+  if (!isPoorFix(ownFix)) return ownFix ? [ownFix] : [];
+  const radiusM = ownFix.accuracyM;
+  return [
+    offsetCoordinates(ownFix, -radiusM, -radiusM),
+    offsetCoordinates(ownFix, radiusM, radiusM),
+  ];
+}
+
+function fitPoints(points: Coordinates[], viewport: MapViewport): MapCamera {
+  if (points.length === 0) return WORLD_CAMERA;
+
+  const { top, right, bottom, left } = MARKER_MARGIN;
+  const visibleHeight = Math.max(viewport.height - viewport.topInset - viewport.bottomInset, 0);
+  const marginScale = Math.min(
+    1,
+    (visibleHeight * (1 - MIN_CONTENT_HEIGHT_RATIO)) / (top + bottom),
+  );
+  const padding = {
+    top: viewport.topInset + top * marginScale,
+    bottom: viewport.bottomInset + bottom * marginScale,
+    left,
+    right,
+  };
+  return fitCamera(points, viewport, padding, MAX_FIT_ZOOM);
+}
+
+/** Frames the own position, every friend and the meeting point; without any, the saved spots. */
+export function computeCrewCamera(stores: Stores, viewport: MapViewport): MapCamera {
+  const { positions, meetingPoint } = stores.crew.getState();
+  const points = [
+    ...listOwnPoints(stores.device.getState().ownFix),
+    ...Object.values(positions),
+    ...(meetingPoint ? [meetingPoint] : []),
+  ];
+  return fitPoints(points.length > 0 ? points : stores.personal.getState().spots, viewport);
+}
+
+export function computeOwnCamera(ownFix: Fix, viewport: MapViewport): MapCamera {
+  return fitPoints(listOwnPoints(ownFix), viewport);
+}
