@@ -1,4 +1,4 @@
-export interface DistanceParts {
+interface DistanceParts {
   value: string;
   unit: 'm' | 'km';
 }

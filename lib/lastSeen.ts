@@ -10,14 +10,14 @@ const STALE_AFTER_MS = 30 * MINUTE_MS;
 const HOUR_UNIT_FROM_MS = 2 * HOUR_MS;
 const DAY_UNIT_FROM_MS = 48 * HOUR_MS;
 
-export type AgeDescription =
+type AgeDescription =
   | { tone: 'fresh'; unit: 'now'; count: 0 }
   | { tone: 'fresh' | 'amber'; unit: 'minute'; count: number }
   | { tone: 'stale'; unit: 'minute' | 'hour' | 'day'; count: number };
 
 export type AgeTone = AgeDescription['tone'];
 
-export type TimeLeftDescription =
+type TimeLeftDescription =
   { unit: 'expired'; count: 0 } | { unit: 'minute' | 'hour'; count: number };
 
 /** Classifies a position's age for its last-seen label. A negative `ageMs` counts as "now". */

@@ -18,7 +18,7 @@ export interface ViewportSize {
   height: number;
 }
 
-export interface ViewportPadding {
+interface ViewportPadding {
   top: number;
   right: number;
   bottom: number;

@@ -11,7 +11,7 @@ import { createFakeDevice, type FakeDevice, type FakeDeviceOptions } from './cre
 import { launchFakeProcess } from './fakeProcess';
 import type { ManualClock } from './manualClock';
 
-export interface FakePhoneOptions extends Omit<FakeDeviceOptions, 'clock'> {
+interface FakePhoneOptions extends Omit<FakeDeviceOptions, 'clock'> {
   /** Phones that share a server also share its clock. */
   server?: FakeServer;
   /** The clock of a new server. Ignored when `server` is given. */

@@ -6,7 +6,7 @@ import type { FakeBackend } from './backend/createFakeBackend';
 import type { FakeDevice } from './createFakeDevice';
 import { createPendingPromise } from './promises';
 
-export interface FakeProcess {
+interface FakeProcess {
   services: Services;
   backend: FakeBackend;
   /** A force-quit: unfinished work of these services can no longer reach storage or the network. */

@@ -7,10 +7,6 @@ export interface BackingStore {
   removeItem(key: string): void;
 }
 
-export interface MemoryBackingStore extends BackingStore {
-  entries: Map<string, string>;
-}
-
 export interface FakeStorage extends KeyValueStorage {
   /** Makes the next `count` reads reject, as a locked keychain does. 0 ends the failures. */
   failReads(count?: number): void;
@@ -20,10 +16,9 @@ export interface FakeStorage extends KeyValueStorage {
   getEntries(): Record<string, string>;
 }
 
-export function createMemoryBackingStore(): MemoryBackingStore {
+function createMemoryBackingStore(): BackingStore {
   const entries = new Map<string, string>();
   return {
-    entries,
     getItem: (key) => entries.get(key) ?? null,
     setItem: (key, value) => void entries.set(key, value),
     removeItem: (key) => void entries.delete(key),

@@ -10,13 +10,13 @@ import type {
   QrCameraProps,
 } from '@/adapters';
 
-export interface FakeViewOptions {
+interface FakeViewOptions {
   cameraPermission?: CameraPermission;
   /** The user's answer to the camera prompt. */
   cameraPromptAnswer?: CameraPermission;
 }
 
-export interface FakeViews extends NativeViews {
+interface FakeViews extends NativeViews {
   /** Every `moveCamera` target, oldest first. */
   cameraMoves: MapCamera[];
 }

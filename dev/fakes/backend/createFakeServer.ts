@@ -14,7 +14,7 @@ import { createCallableHandlers } from './callableHandlers';
 import { applyCrewWrite, type CrewWrite } from './crewWrites';
 import { createDatabase, type CrewRecord, type Database } from './database';
 
-export type AcceptedWrite = CrewWrite & { atMs: number };
+type AcceptedWrite = CrewWrite & { atMs: number };
 
 /** Auth, Firestore and Functions for any number of phones. A `callerUid` of null is signed out. */
 export interface FakeServer {

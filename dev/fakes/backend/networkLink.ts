@@ -18,9 +18,9 @@ const DEFAULT_DELAY_MS = 15 * SECOND_MS;
  */
 export type LinkMode = 'online' | 'failing' | 'hanging' | 'delayed' | 'reply-lost';
 
-export type RequestName = CallableName | keyof CrewWriter | 'signIn' | 'pollNotifications';
+type RequestName = CallableName | keyof CrewWriter | 'signIn' | 'pollNotifications';
 
-export interface SentRequest {
+interface SentRequest {
   name: RequestName;
   /** The callable's request, the `CrewWrite` or the notification query. */
   body: unknown;
