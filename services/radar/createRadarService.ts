@@ -24,6 +24,8 @@ export function createRadarService(context: ServiceContext): RadarService {
   const { collection, device, profile, radar, session } = context.stores;
   const scanScheduler = createScanScheduler(bluetooth, clock);
   let coordinator: RangingCoordinator | null = null;
+  /** False from each trip to the background, where the user can change them, until they are read. */
+  let arePermissionsCurrent = false;
 
   async function refreshCapabilities(): Promise<void> {
     const [bluetoothPermission, isUwbSupported, uwbPermission] = await Promise.all([
@@ -31,11 +33,15 @@ export function createRadarService(context: ServiceContext): RadarService {
       uwb.isSupported(),
       uwb.getPermission(),
     ]);
+    arePermissionsCurrent = true;
     radar.setState({ bluetoothPermission, isUwbSupported, uwbPermission });
   }
 
-  function refreshCapabilitiesInForeground(): void {
-    if (!device.getState().isForeground) return;
+  function handleAppState(): void {
+    if (!device.getState().isForeground) {
+      arePermissionsCurrent = false;
+      return;
+    }
     refreshCapabilities().catch((error: unknown) =>
       context.reportError('radar.refreshCapabilities', error),
     );
@@ -43,7 +49,7 @@ export function createRadarService(context: ServiceContext): RadarService {
 
   /** The crew whose radios may run now, or null. */
   function getRadioCrewId(): string | null {
-    const isPermitted = radar.getState().bluetoothPermission === 'granted';
+    const isPermitted = arePermissionsCurrent && radar.getState().bluetoothPermission === 'granted';
     if (!isPermitted || !collection.getState().mayUseRadios) return null;
     return context.getCredentials()?.crewId ?? null;
   }
@@ -84,10 +90,10 @@ export function createRadarService(context: ServiceContext): RadarService {
 
   return {
     start() {
-      refreshCapabilitiesInForeground();
+      handleAppState();
       return combineSubscriptions([
         device.subscribe((state, previous) => {
-          if (state.isForeground !== previous.isForeground) refreshCapabilitiesInForeground();
+          if (state.isForeground !== previous.isForeground) handleAppState();
         }),
         runWhile([collection, profile, radar, session], getRadioCrewId, runRadios),
         radar.subscribe(findTargetWhenHeard),

@@ -57,6 +57,7 @@ export function startProximityScan(
       );
     },
     onAdvertisement({ serviceUuid, rssiDbm }) {
+      if (radar.getState().scanStatus === 'failed') radar.setState({ scanStatus: 'searching' });
       const uid = uidByIdentifier.get(serviceUuid);
       if (uid !== undefined) tracker.addSample(uid, rssiDbm);
     },
