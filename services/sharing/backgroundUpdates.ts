@@ -50,8 +50,10 @@ export function createBackgroundUpdates(
   let lastFailedUpdateAtMs: number | null = null;
 
   function isUpdateDue(): boolean {
-    const intervalMs = getBackgroundIntervalMs(stores.device.getState().battery);
+    const { battery, isForeground } = stores.device.getState();
+    const intervalMs = getBackgroundIntervalMs(battery);
     return (
+      !isForeground &&
       isBackgroundUpdateDue(context) &&
       hasElapsed(intervalMs, lastFailedUpdateAtMs, context.getCorrectedNowMs())
     );
@@ -68,7 +70,6 @@ export function createBackgroundUpdates(
   async function sendUpdate(): Promise<void> {
     const startedAtMs = context.getCorrectedNowMs();
     const { lastSentAtMs } = stores.profile.getState();
-    await dependencies.deviceMonitor.refresh();
     // The clock was set back: without a new offset, friends would ignore the fix as an old one.
     if (lastSentAtMs !== null && lastSentAtMs > startedAtMs) {
       await dependencies.membershipCheck.checkMembership();
@@ -88,9 +89,11 @@ export function createBackgroundUpdates(
 
   const runUpdate = deduplicateCalls(async () => {
     await pause.enforceSharingTimer();
+    // The permission and the battery level, which decide the rest, are not polled in the background.
+    if (isUpdateDue()) await dependencies.deviceMonitor.refresh();
     if (!isCollecting(context)) {
       await Promise.all([sharingStatePublisher.flush(), collection.waitUntilApplied()]);
-    } else if (!stores.device.getState().isForeground && isUpdateDue()) {
+    } else if (isUpdateDue()) {
       await sendUpdate();
       // The process may end as soon as the task returns.
       await dependencies.session.saveProfile();

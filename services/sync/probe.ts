@@ -2,7 +2,7 @@ import type { Unsubscribe } from '@/adapters';
 import { SECOND_MS } from '@/packages/shared';
 
 import type { ServiceContext } from '../context';
-import { runWhile } from '../runWhile';
+import { combineSubscriptions, runWhile } from '../runWhile';
 import type { Connection } from './connection';
 import { RETRY_DELAY_MS } from './requests';
 
@@ -33,9 +33,17 @@ export function startProbing(
       if (isActive) scheduleProbe(hasReply ? MAX_SILENCE_MS : RETRY_DELAY_MS);
     }
 
-    const unsubscribe = connection.subscribeToOutcomes((hasReply) => {
-      if (!needsReply) scheduleProbe(hasReply ? MAX_SILENCE_MS : RETRY_DELAY_MS);
-    });
+    const unsubscribe = combineSubscriptions([
+      connection.subscribeToOutcomes((hasReply) => {
+        if (!needsReply) scheduleProbe(hasReply ? MAX_SILENCE_MS : RETRY_DELAY_MS);
+      }),
+      stores.time.subscribe((current, previous) => {
+        // The clock was set back: without a new offset, friends would ignore each fix as an old one.
+        if (current.correctedNowMs >= previous.correctedNowMs) return;
+        needsReply = true;
+        scheduleProbe(0);
+      }),
+    ]);
     void sendProbe();
 
     return () => {
