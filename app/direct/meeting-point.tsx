@@ -1,0 +1,1 @@
+export { MeetingPointDirectScreen as default } from '@/features/direct/DirectScreen';

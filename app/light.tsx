@@ -1,0 +1,1 @@
+export { LightScreen as default } from '@/features/light/LightScreen';

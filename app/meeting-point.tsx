@@ -1,0 +1,1 @@
+export { MeetingPointScreen as default } from '@/features/meeting-point/MeetingPointScreen';

@@ -1,0 +1,46 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+
+const MIN_DIAMETER = 132;
+const MAX_DIAMETER = 320;
+
+interface DialFrameProps {
+  /** What a screen reader says. Without it the dial is decorative. */
+  label?: string;
+  children(diameter: number): ReactNode;
+}
+
+/** A centred square that takes the height which the rest of the screen leaves. */
+export function DialFrame({ label, children }: DialFrameProps): ReactElement {
+  const [diameter, setDiameter] = useState(MIN_DIAMETER);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setDiameter(Math.floor(Math.min(layout.width, layout.height, MAX_DIAMETER)));
+  }
+
+  return (
+    <View onLayout={handleLayout} style={styles.frame}>
+      <View
+        accessible={label !== undefined}
+        role="img"
+        aria-label={label}
+        aria-hidden={label === undefined}
+        style={[styles.square, { width: diameter, height: diameter }]}
+      >
+        {children(diameter)}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexGrow: 1,
+    minHeight: MIN_DIAMETER,
+    maxHeight: MAX_DIAMETER,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  // Out of the flow, so that the square's size cannot feed back into the frame's.
+  square: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+});
