@@ -1,0 +1,1 @@
+export { BackgroundSharingScreen as default } from '@/features/settings/BackgroundSharingScreen';

@@ -1,0 +1,70 @@
+import ellipsisIcon from '@iconify-icons/uil/ellipsis-h';
+import { useRouter } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, IconButton, ListRow } from '@/components/ui';
+import { useAppStore } from '@/contexts/ServicesContext';
+import { MemberAvatar } from '@/features/shared/MemberAvatar';
+import { joinLabels } from '@/features/shared/memberSummary';
+import { useMemberSummary } from '@/features/shared/useMemberSummary';
+import { useIsOrganizer } from '@/features/shared/useOwnMember';
+import { sizes, spacing, useTheme } from '@/theme';
+
+interface CrewMemberRowProps {
+  uid: string;
+  onManage(uid: string): void;
+}
+
+export const CrewMemberRow = memo(function CrewMemberRow({
+  uid,
+  onManage,
+}: CrewMemberRowProps): ReactElement {
+  const { t } = useTranslation(['crew', 'common']);
+  const { colors } = useTheme();
+  const router = useRouter();
+  const summary = useMemberSummary(uid);
+  const { name, isOwn, position } = summary;
+  const role = useAppStore('crew', (crew) => crew.members[uid]?.role);
+  const isManageable = useIsOrganizer() && !isOwn;
+  const status = summary.state === 'paused' ? null : summary.status;
+
+  function renderTrailing(): ReactElement | null | undefined {
+    if (isManageable) return null;
+    return role === 'organizer' && !isOwn ? <Badge label={t('members.organizer')} /> : undefined;
+  }
+
+  return (
+    <View testID={`crew-row-${uid}`} style={[styles.row, { borderBottomColor: colors.divider }]}>
+      <ListRow
+        leading={<MemberAvatar member={summary} isStale={summary.isAvatarStale} />}
+        title={isOwn ? t('common:member.you', { name }) : name}
+        subtitle={joinLabels([summary.statusLine, status, summary.lowBattery])}
+        subtitleTone={summary.textTone}
+        note={summary.arrival}
+        trailing={renderTrailing()}
+        onPress={position ? () => router.navigate(`/direct/member/${uid}`) : undefined}
+        style={styles.summary}
+      />
+      {isManageable && (
+        <IconButton
+          icon={ellipsisIcon}
+          label={t('members.manage', { name })}
+          variant="plain"
+          onPress={() => onManage(uid)}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: spacing.gutter,
+    borderBottomWidth: sizes.border,
+  },
+  summary: { flex: 1 },
+});

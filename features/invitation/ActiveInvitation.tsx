@@ -1,0 +1,95 @@
+import exclamationIcon from '@iconify-icons/uil/exclamation-circle';
+import shareIcon from '@iconify-icons/uil/share-alt';
+import offlineIcon from '@iconify-icons/uil/wifi-slash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Banner, Button, ErrorBanner, Headline, Text } from '@/components/ui';
+import { useAppStore, useServices } from '@/contexts/ServicesContext';
+import { useAsyncAction } from '@/features/shared/useAsyncAction';
+import { sizes, spacing } from '@/theme';
+
+import { InvitationCard } from './InvitationCard';
+import { InvitationChangeSheet, type InvitationChange } from './InvitationChangeSheet';
+import { InviteLayout } from './InviteLayout';
+import type { SavedReason } from './inviteState';
+
+interface ActiveInvitationProps {
+  link: string;
+  expiresAtMs: number;
+  savedReason: SavedReason | null;
+  onRetry(): void;
+}
+
+export function ActiveInvitation({
+  link,
+  expiresAtMs,
+  savedReason,
+  onRetry,
+}: ActiveInvitationProps): ReactElement {
+  const { t } = useTranslation(['invitation', 'common']);
+  const { shareSheet } = useServices().device;
+  const crewName = useAppStore('crew', (crew) => crew.name);
+  const isCompact = useWindowDimensions().height < sizes.compactWindowHeight;
+  const [change, setChange] = useState<InvitationChange | null>(null);
+  const share = useAsyncAction(() => shareSheet.shareText(t('shareMessage', { link })));
+  const headline = crewName === null ? t('headlineUnnamed') : t('headline', { crewName });
+  const isOffline = savedReason === 'offline';
+
+  const footer = (
+    <>
+      <ErrorBanner error={share.error} />
+      <Button label={t('share')} icon={shareIcon} isLoading={share.isPending} onPress={share.run} />
+    </>
+  );
+
+  return (
+    <InviteLayout footer={footer}>
+      {isCompact ? (
+        <Text role="heading" variant="heading">
+          {headline}
+        </Text>
+      ) : (
+        <Headline title={headline} body={savedReason ? undefined : t('body')} />
+      )}
+      {isOffline && (
+        <Banner icon={offlineIcon} title={t('savedNote.offlineTitle')} body={t('savedNote.body')} />
+      )}
+      {savedReason === 'load-failed' && (
+        <Banner
+          icon={exclamationIcon}
+          title={t('savedNote.failedTitle')}
+          body={t('savedNote.failedBody')}
+          action={{ label: t('common:tryAgain'), onPress: onRetry }}
+        />
+      )}
+      <InvitationCard link={link} expiresAtMs={expiresAtMs} />
+      {isCompact && <Text tone="secondary">{t('body')}</Text>}
+      <View style={styles.buttons}>
+        <Button
+          isSmall
+          label={t('replace.action')}
+          variant="secondary"
+          isDisabled={isOffline}
+          onPress={() => setChange('replace')}
+          style={styles.button}
+        />
+        <Button
+          isSmall
+          label={t('stop.action')}
+          variant="destructiveOutline"
+          isDisabled={isOffline}
+          onPress={() => setChange('stop')}
+          style={styles.button}
+        />
+      </View>
+      {change && <InvitationChangeSheet change={change} onClose={() => setChange(null)} />}
+    </InviteLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,53 @@
+import clockIcon from '@iconify-icons/uil/clock';
+import linkBrokenIcon from '@iconify-icons/uil/link-broken';
+import qrCodeIcon from '@iconify-icons/uil/qrcode-scan';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ErrorBanner, MessageState, Text } from '@/components/ui';
+import { useServices } from '@/contexts/ServicesContext';
+import { useAsyncAction } from '@/features/shared/useAsyncAction';
+
+import { InviteLayout } from './InviteLayout';
+
+const ICONS = { expired: clockIcon, stopped: linkBrokenIcon };
+
+interface EndedInvitationProps {
+  reason: keyof typeof ICONS;
+  isOffline: boolean;
+}
+
+export function EndedInvitation({ reason, isOffline }: EndedInvitationProps): ReactElement {
+  const { t } = useTranslation('invitation');
+  const { invitations } = useServices();
+  const renewal = useAsyncAction(() => invitations.renewInvitation());
+
+  const footer = (
+    <>
+      <ErrorBanner error={renewal.error} />
+      {isOffline && !renewal.error && (
+        <Text variant="subline" tone="amber" align="center">
+          {t('renewOffline')}
+        </Text>
+      )}
+      <Button
+        label={t('renew')}
+        icon={qrCodeIcon}
+        isLoading={renewal.isPending}
+        isDisabled={isOffline}
+        onPress={renewal.run}
+      />
+    </>
+  );
+
+  return (
+    <InviteLayout footer={footer}>
+      <MessageState
+        icon={ICONS[reason]}
+        tint="amber"
+        title={t(`${reason}.title`)}
+        body={t(`${reason}.body`)}
+      />
+    </InviteLayout>
+  );
+}
