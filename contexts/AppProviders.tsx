@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import type { NativeViews } from '@/adapters';
@@ -19,7 +20,7 @@ interface AppProvidersProps {
   children: ReactNode;
 }
 
-/** Everything that a screen needs, except the safe-area insets and the router above it. */
+/** Goes outside the router, so that sheets and the recovery screen have these providers too. */
 export function AppProviders({ services, views, children }: AppProvidersProps): ReactElement {
   const appearance = useStore(services.stores.profile, (profile) => profile.appearance);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -31,7 +32,7 @@ export function AppProviders({ services, views, children }: AppProvidersProps): 
           <HapticsContext value={services.device.haptics}>
             <ThemeProvider scheme={appearance === 'system' ? systemScheme : appearance}>
               <GestureHandlerRootView style={styles.root}>
-                <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                <SafeAreaProvider initialMetrics={initialWindowMetrics}><BottomSheetModalProvider>{children}</BottomSheetModalProvider></SafeAreaProvider>
               </GestureHandlerRootView>
             </ThemeProvider>
           </HapticsContext>

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import type { ErrorText } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
@@ -26,6 +26,7 @@ export function useAsyncAction<Args extends unknown[] = []>(
   const [errorCode, setErrorCode] = useState<AppErrorCode | null>(null);
   // A second tap can arrive before the render that disables the control.
   const isPendingRef = useRef(false);
+  const clearError = useCallback(() => setErrorCode(null), []);
 
   async function runAction(args: Args): Promise<void> {
     if (isPendingRef.current) return;
@@ -49,6 +50,6 @@ export function useAsyncAction<Args extends unknown[] = []>(
     isPending,
     error: errorCode && getErrorText(errorCode),
     errorCode,
-    clearError: () => setErrorCode(null),
+    clearError,
   };
 }

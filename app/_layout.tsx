@@ -1,0 +1,2 @@
+export { RecoveryScreen as ErrorBoundary } from '@/features/shell/RecoveryScreen';
+export { RootLayout as default } from '@/features/shell/RootLayout';

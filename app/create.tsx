@@ -1,0 +1,1 @@
+export { CreateCrewScreen as default } from '@/features/home/CreateCrewScreen';

@@ -1,0 +1,1 @@
+export { LocationExplanationScreen as default } from '@/features/join/LocationExplanationScreen';

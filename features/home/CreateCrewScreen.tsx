@@ -1,0 +1,38 @@
+import { Redirect } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useAppStore, useServices } from '@/contexts/ServicesContext';
+import { useAsyncAction } from '@/features/shared/useAsyncAction';
+import { useResetStack } from '@/features/shared/useResetStack';
+
+import { CreateCrewView, type CreateCrewValues } from './CreateCrewView';
+
+export function CreateCrewScreen(): ReactElement {
+  const { admission } = useServices();
+  const resetStack = useResetStack();
+  const isInCrew = useAppStore('session', ({ status }) => status === 'in-crew');
+  const isRadioConnected = useAppStore('connection', (connection) => connection.isRadioConnected);
+  const [isCreated, setIsCreated] = useState(false);
+
+  const creation = useAsyncAction(async (values: CreateCrewValues) => {
+    Keyboard.dismiss();
+    await admission.createCrew(values);
+    setIsCreated(true);
+  });
+
+  useEffect(() => {
+    if (isCreated) resetStack('map', 'invite');
+  }, [isCreated, resetStack]);
+
+  const isBusy = creation.isPending || isCreated;
+  if (isInCrew && !isBusy) return <Redirect href="/map" />;
+  return (
+    <CreateCrewView
+      isOffline={!isRadioConnected}
+      isPending={isBusy}
+      error={creation.error}
+      onSubmit={creation.run}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import lockIcon from '@iconify-icons/uil/lock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Card, Icon, Text, useAnnouncement } from '@/components/ui';
+import type { InvitationPreview } from '@/services/types';
+import { radii, sizes, spacing } from '@/theme';
+
+export function InvitationCard({ preview }: { preview: InvitationPreview }): ReactElement {
+  const { t } = useTranslation('join');
+  const { crewName, memberCount, relation } = preview;
+  const title = t(relation === 'rejoin' ? 'form.rejoinTitle' : 'form.title', { crewName });
+  useAnnouncement(title);
+
+  return (
+    <Card variant="dark" style={styles.card}>
+      <Badge tint="accent" label={t('form.invited')} />
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      <View style={styles.note}>
+        <Icon icon={lockIcon} size={sizes.iconSmall} tone="secondary" />
+        <Text variant="subline" tone="secondary" style={styles.noteText}>
+          {t('form.memberCount', { count: memberCount })}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, borderRadius: radii.cardLarge },
+  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  noteText: { flex: 1 },
+});

@@ -1,0 +1,65 @@
+import { Redirect, useRouter } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore, useServices } from '@/contexts/ServicesContext';
+import { useAsyncAction } from '@/features/shared/useAsyncAction';
+import { useOwnMember } from '@/features/shared/useOwnMember';
+import { useResetStack } from '@/features/shared/useResetStack';
+import type { InvitationSecret } from '@/lib/model';
+
+import { JoinView } from './JoinView';
+import { useInvitationPreview } from './useInvitationPreview';
+
+export function JoinScreen(): ReactElement {
+  const { inbox } = useServices();
+  const invitation = useAppStore('inbox', (state) => state.invitation);
+
+  // The invitation holds the crew key, so it stays in memory no longer than this screen.
+  useEffect(() => inbox.clearInvitation, [inbox]);
+
+  return invitation === null ? <Redirect href="/scan" /> : <JoinFlow invitation={invitation} />;
+}
+
+function JoinFlow({ invitation }: { invitation: InvitationSecret | 'malformed' }): ReactElement {
+  const { t } = useTranslation('join');
+  const { admission, inbox } = useServices();
+  const router = useRouter();
+  const resetStack = useResetStack();
+  const ownMember = useOwnMember();
+  const isRadioConnected = useAppStore('connection', (connection) => connection.isRadioConnected);
+  const { state, retry } = useInvitationPreview(invitation);
+  const [hasJoined, setHasJoined] = useState(false);
+  const currentCrewName =
+    state.kind === 'ready' && state.preview.relation === 'current' ? state.preview.crewName : null;
+
+  const join = useAsyncAction(async (displayName: string) => {
+    if (invitation === 'malformed') return;
+    await admission.joinCrew(invitation, displayName);
+    setHasJoined(true);
+  });
+
+  useEffect(() => {
+    if (hasJoined) resetStack('map');
+  }, [hasJoined, resetStack]);
+
+  useEffect(() => {
+    if (currentCrewName === null) return;
+    inbox.showToast(t('alreadyMember', { crewName: currentCrewName }));
+    router.dismissTo('/map');
+  }, [currentCrewName, inbox, router, t]);
+
+  // An error belongs to the invitation that caused it, not to a newer link.
+  const { clearError } = join;
+  useEffect(() => clearError, [invitation, clearError]);
+
+  return (
+    <JoinView
+      state={state}
+      defaultDisplayName={ownMember?.displayName ?? ''}
+      isOffline={!isRadioConnected}
+      join={join}
+      onRetry={retry}
+    />
+  );
+}
