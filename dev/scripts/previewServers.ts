@@ -10,12 +10,12 @@ import type { Script } from './runScript';
 export const PREVIEW_PORT = 8081;
 
 /** Starts Metro, which reloads the preview on each edit. Resolves with its URL. */
-export async function startPreviewDevServer(script: Script): Promise<string> {
+export async function startPreviewDevServer(script: Script, demoLink: string): Promise<string> {
   buildStreetMap();
   await script.startServer(
     ['expo', 'start', '--web', '--localhost', '--port', String(PREVIEW_PORT)],
     /Waiting on http/,
-    { cwd: PREVIEW_DIRECTORY },
+    { cwd: PREVIEW_DIRECTORY, env: { EXPO_PUBLIC_DEMO_INVITATION_LINK: demoLink } },
   );
   return `http://localhost:${PREVIEW_PORT}`;
 }

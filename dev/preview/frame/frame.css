@@ -1,3 +1,14 @@
+.phone-screen {
+  --inset-top: 47px;
+  --inset-bottom: 34px;
+}
+
+/* A desktop browser has no safe area, so this pads the element that SafeAreaProvider measures. */
+.phone-screen > div[style*='safe-area-inset-top'] {
+  padding-top: var(--inset-top) !important;
+  padding-bottom: var(--inset-bottom) !important;
+}
+
 .phone-screen * {
   scrollbar-width: none;
 }
@@ -21,7 +32,7 @@
   left: 10%;
   color: #fff;
   font:
-    600 14px / 47px system-ui,
+    600 14px / var(--inset-top) system-ui,
     sans-serif;
 }
 
@@ -61,12 +72,16 @@
   filter: brightness(1.6);
 }
 
-/* A short screen has a home button and a low status bar, as in PhoneInsets.tsx. */
+/* A short screen has a home button and a low status bar. */
 @media (max-height: 700px) {
+  .phone-screen {
+    --inset-top: 20px;
+    --inset-bottom: 0px;
+  }
+
   .status-bar {
     left: calc(50% - 18px);
     font-size: 12px;
-    line-height: 20px;
   }
 
   .home-indicator {

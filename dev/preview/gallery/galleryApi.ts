@@ -1,5 +1,9 @@
+export const GALLERY_PATH = '/gallery';
 /** The page that renders one fixture and nothing else. */
 export const FIXTURE_PATH = '/fixture';
+
+/** Dispatched on the parent window once the fixture page has set `window.gallery`. */
+export const GALLERY_READY_EVENT = 'galleryready';
 
 export const COLOR_SCHEMES = ['light', 'dark'] as const;
 export type ColorScheme = (typeof COLOR_SCHEMES)[number];

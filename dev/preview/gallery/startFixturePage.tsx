@@ -13,12 +13,11 @@ import { fontAssets } from '@/theme/fontAssets';
 
 import { createPreviewViews, type ViewState } from '../frame/createPreviewViews';
 import { decorateScreen } from '../frame/decorateScreen';
-import { PhoneInsets } from '../frame/PhoneInsets';
 import { fetchStreetMap, type StreetMap } from '../map/streetMap';
 import { FixtureBoundary } from './FixtureBoundary';
 import { loadFixtures } from './fixtureCatalog';
 import { FixtureContext } from './FixtureContext';
-import type { ColorScheme } from './galleryApi';
+import { GALLERY_READY_EVENT, type ColorScheme } from './galleryApi';
 import { waitForStableDom } from './waitForStableDom';
 
 const STATUS_BAR_TIME_MS = new Date(2026, 7, 8, 21, 41).getTime();
@@ -44,11 +43,9 @@ function arrangeFixture(
   const views = createPreviewViews({ streetMap, viewStore, requestCameraPermission });
 
   return (
-    <PhoneInsets>
-      <AppProviders services={phone.services} views={views}>
-        <MeetingPointDraftProvider>{fixture.render()}</MeetingPointDraftProvider>
-      </AppProviders>
-    </PhoneInsets>
+    <AppProviders services={phone.services} views={views}>
+      <MeetingPointDraftProvider>{fixture.render()}</MeetingPointDraftProvider>
+    </AppProviders>
   );
 }
 
@@ -77,6 +74,7 @@ export async function startFixturePage(): Promise<void> {
     });
   }
 
+  decorateScreen().showTime(STATUS_BAR_TIME_MS);
   registerRootComponent(function FixturePage() {
     return (
       <FixtureContext value={useStore(contentStore).content}>
@@ -84,8 +82,7 @@ export async function startFixturePage(): Promise<void> {
       </FixtureContext>
     );
   });
-  decorateScreen().showTime(STATUS_BAR_TIME_MS);
   await waitForStableDom();
   window.gallery = { fixtureNames: fixtures.map(({ name }) => name), importErrors, showFixture };
-  window.frameElement?.dispatchEvent(new Event('galleryready'));
+  window.parent.dispatchEvent(new Event(GALLERY_READY_EVENT));
 }
