@@ -18,7 +18,7 @@ import { FixtureBoundary } from './FixtureBoundary';
 import { loadFixtures } from './fixtureCatalog';
 import { FixtureContext } from './FixtureContext';
 import { GALLERY_READY_EVENT, type ColorScheme } from './galleryApi';
-import { waitForStableDom } from './waitForStableDom';
+import { waitForStableDom, waitForText } from './domWaits';
 
 const STATUS_BAR_TIME_MS = new Date(2026, 7, 8, 21, 41).getTime();
 
@@ -70,7 +70,7 @@ export async function startFixturePage(): Promise<void> {
         </FixtureBoundary>
       );
       contentStore.setState({ content });
-      void waitForStableDom().then(resolve);
+      waitForText(fixture.expectedText).then(waitForStableDom).then(resolve, reject);
     });
   }
 
