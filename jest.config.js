@@ -47,6 +47,8 @@ module.exports = {
     {
       ...nodeOptions,
       displayName: 'emulator',
+      resolver: '<rootDir>/tests/support/resolveFirestoreForBrowser.js',
+      setupFiles: ['<rootDir>/tests/support/setUpEmulatorTests.ts'],
       testMatch: ['<rootDir>/tests/emulator/**/*.test.ts'],
     },
   ],

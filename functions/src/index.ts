@@ -12,5 +12,6 @@ export { removeMember } from './removeMember';
 export { replaceInvitation } from './replaceInvitation';
 export { searchPlaces } from './searchPlaces';
 export { sendFindRequest } from './sendFindRequest';
+export { serveLinkPage } from './serveLinkPage';
 export { stopInvitations } from './stopInvitations';
 export { transferOrganizerRole } from './transferOrganizerRole';
