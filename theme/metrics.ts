@@ -51,8 +51,8 @@ export const sizes = {
   qrCode: 260,
   qrCodeCompact: 196,
   scannerWindow: 250,
-  radarDial: 256,
-  radarDialCompact: 148,
+  radarDial: 224,
+  radarDialCompact: 128,
   signalBar: 6,
   /** Below this window height, screens shrink their illustrations and headlines. */
   compactWindowHeight: 700,

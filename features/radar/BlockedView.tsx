@@ -1,7 +1,7 @@
 import bluetoothIcon from '@iconify-icons/uil/bluetooth-b';
 import exclamationIcon from '@iconify-icons/uil/exclamation-circle';
 import lockIcon from '@iconify-icons/uil/lock';
-import pauseIcon from '@iconify-icons/uil/pause';
+import pauseIcon from '@iconify-icons/uil/pause-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -30,6 +30,7 @@ const ICONS: Record<BlockedReason, IconSource> = {
   'permission-denied': lockIcon,
   'permission-blocked': lockIcon,
   'bluetooth-off': bluetoothIcon,
+  'scan-failed': exclamationIcon,
   unsupported: exclamationIcon,
 };
 
@@ -41,7 +42,9 @@ export function BlockedView({ reason }: { reason: BlockedReason }): ReactElement
   const { contentSize } = useDialSizes();
   const resolution = useAsyncAction(() => {
     if (reason === 'paused') return sharing.resumeSharing();
-    if (reason === 'bluetooth-off') return device.systemSettings.openBluetoothSettings();
+    if (reason === 'bluetooth-off' || reason === 'scan-failed') {
+      return device.systemSettings.openBluetoothSettings();
+    }
     return radar.requestPermission();
   });
   const title = t(`blocked.${reason}.title`);
@@ -70,7 +73,7 @@ export function BlockedView({ reason }: { reason: BlockedReason }): ReactElement
         </RadarDial>
         <Headline
           title={title}
-          body={t(`blocked.${reason}.body`, { context: device.appInfo.platform })}
+          body={t(`blocked.${reason}.body`, { platform: device.appInfo.platform })}
           align="center"
         />
       </View>

@@ -15,7 +15,7 @@ import { spacing } from '@/theme';
 
 import { RadarDial, useDialSizes } from './RadarDial';
 
-const ARROW_SIZE_RATIO = 1.3;
+const ARROW_SIZE_RATIO = 1.2;
 
 function PrecisionArrow({ azimuthDeg }: { azimuthDeg: number }): ReactElement {
   const { contentSize } = useDialSizes();
@@ -38,10 +38,18 @@ function useAzimuthSector(azimuthDeg: number | null): DirectionSector | undefine
   return sector;
 }
 
-/** Returns the label that a screen reader reads, and announces it when the direction changes. */
+/** Whole metres that change only after a full metre, because speech is slower than ranging. */
+function useAnnouncedDistanceM(distanceM: number): number {
+  const [announcedM, setAnnouncedM] = useState(Math.round(distanceM));
+  if (Math.abs(distanceM - announcedM) >= 1) setAnnouncedM(Math.round(distanceM));
+  return announcedM;
+}
+
+/** Returns the label that a screen reader reads, and announces each larger change. */
 function useSpokenMeasurement(name: string, measurement: UwbMeasurement | null): string | null {
   const { t } = useTranslation(['radar', 'direct']);
   const sector = useAzimuthSector(measurement?.azimuthDeg ?? null);
+  const announcedM = useAnnouncedDistanceM(measurement?.distanceM ?? 0);
   const direction = sector && t(`direct:spoken.direction.${sector}`);
 
   function formatLabel(distanceM: number): string {
@@ -51,8 +59,7 @@ function useSpokenMeasurement(name: string, measurement: UwbMeasurement | null):
       : t('readout.spoken', { name, value });
   }
 
-  // Whole metres, because tenths change faster than they can be spoken.
-  useAnnouncement(measurement && formatLabel(Math.round(measurement.distanceM)));
+  useAnnouncement(measurement && formatLabel(announcedM));
   return measurement && formatLabel(Number(measurement.distanceM.toFixed(1)));
 }
 

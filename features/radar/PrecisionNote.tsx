@@ -11,8 +11,8 @@ import { spacing } from '@/theme';
 
 type NoteKey = PrecisionFailure | 'unsupported' | 'distanceOnly';
 
-/** `offline` is missing because it retries by itself. */
-const RETRYABLE_NOTES: NoteKey[] = ['permission-denied', 'no-answer', 'signal-lost', 'failed'];
+/** `offline` retries by itself, and `permission-denied` has its own row of buttons. */
+const RETRYABLE_NOTES: NoteKey[] = ['no-answer', 'signal-lost', 'failed'];
 
 function selectNoteKey({ isUwbSupported, precision }: RadarState): NoteKey | null {
   if (!isUwbSupported) return 'unsupported';
@@ -28,7 +28,7 @@ export function PrecisionNote({ onStart }: { onStart(): void }): ReactElement | 
   const noteKey = useAppStore('radar', selectNoteKey);
   const isIdle = useAppStore('radar', ({ precision }) => precision.status === 'idle');
   const settings = useAsyncAction(() => systemSettings.openAppSettings());
-  const note = noteKey && t(`precision.${noteKey}`, { context: appInfo.platform });
+  const note = noteKey && t(`precision.${noteKey}`, { platform: appInfo.platform });
   useAnnouncement(note);
 
   if (noteKey === null) {
@@ -45,30 +45,41 @@ export function PrecisionNote({ onStart }: { onStart(): void }): ReactElement | 
     );
   }
 
+  const retryButton = (
+    <Button label={t('common:tryAgain')} variant="filled" isSmall onPress={onStart} />
+  );
+  const hasInlineRetry = RETRYABLE_NOTES.includes(noteKey);
   return (
-    <View style={styles.note}>
-      <Text variant="subline" tone="secondary" align="center">
-        {note}
-      </Text>
-      {RETRYABLE_NOTES.includes(noteKey) && (
+    <>
+      <View style={styles.note}>
+        <Text
+          variant="subline"
+          tone="secondary"
+          align={hasInlineRetry ? 'left' : 'center'}
+          style={styles.text}
+        >
+          {note}
+        </Text>
+        {hasInlineRetry && retryButton}
+      </View>
+      {noteKey === 'permission-denied' && (
         <View style={styles.actions}>
-          {noteKey === 'permission-denied' && (
-            <Button
-              label={t('common:openSettings')}
-              variant="filled"
-              isSmall
-              onPress={settings.run}
-            />
-          )}
-          <Button label={t('common:tryAgain')} variant="filled" isSmall onPress={onStart} />
+          <Button
+            label={t('common:openSettings')}
+            variant="filled"
+            isSmall
+            onPress={settings.run}
+          />
+          {retryButton}
         </View>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   startButton: { alignSelf: 'center' },
-  note: { gap: spacing.md },
+  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
 });

@@ -15,7 +15,7 @@ const RING_DIAMETER_RATIOS = [0.42, 0.71, 1];
 const RING_FILL_OPACITY = { lit: 0.11, unlit: 0.02 };
 const RING_STROKE_OPACITY = { lit: 0.45, unlit: 0.18 };
 const PULSE_DURATION_MS = 2400;
-const CONTENT_SIZE_RATIO = 0.27;
+const CONTENT_SIZE_RATIO = 0.3;
 
 export function useDialSizes(): { dialSize: number; contentSize: number } {
   const isCompact = useWindowDimensions().height < sizes.compactWindowHeight;

@@ -1,4 +1,3 @@
-import exclamationIcon from '@iconify-icons/uil/exclamation-triangle';
 import eyeSlashIcon from '@iconify-icons/uil/eye-slash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,26 +14,6 @@ import { RadarActions } from './RadarActions';
 import type { RadarViewState } from './radarViewState';
 import { SearchReadout, SearchTips } from './SearchReadout';
 
-function RadioWarning(): ReactElement | null {
-  const { t } = useTranslation('radar');
-  const { platform } = useServices().device.appInfo;
-  const hasScanFailed = useAppStore('radar', ({ scanStatus }) => scanStatus === 'failed');
-  const hasAdvertisingFailed = useAppStore('radar', (radar) => radar.hasAdvertisingFailed);
-
-  if (hasScanFailed) {
-    const body = t('scanFailed.body', { context: platform });
-    return <Banner icon={exclamationIcon} title={t('scanFailed.title')} body={body} />;
-  }
-  if (!hasAdvertisingFailed) return null;
-  return (
-    <Banner
-      icon={eyeSlashIcon}
-      title={t('cannotAdvertise.title')}
-      body={t('cannotAdvertise.body')}
-    />
-  );
-}
-
 interface ScanViewProps {
   state: Exclude<RadarViewState, { kind: 'blocked' }>;
 }
@@ -43,11 +22,14 @@ export function ScanView({ state }: ScanViewProps): ReactElement {
   const { t } = useTranslation('radar');
   const { radar } = useServices();
   const goBack = useGoBack();
+  const hasAdvertisingFailed = useAppStore(
+    'radar',
+    (radarState) => radarState.hasAdvertisingFailed,
+  );
   const choice = useAsyncAction((uid: string) => radar.chooseTarget(uid));
 
   return (
     <Screen title={t('title')} onBack={goBack} footer={<RadarActions uid={state.uid} />}>
-      <RadioWarning />
       {state.kind === 'found' ? (
         <>
           <MemberReadout uid={state.uid} />
@@ -57,6 +39,13 @@ export function ScanView({ state }: ScanViewProps): ReactElement {
         <SearchReadout uid={state.uid} hasSettled={state.kind === 'nobody-nearby'} />
       )}
       <ErrorBanner error={choice.error} />
+      {hasAdvertisingFailed && (
+        <Banner
+          icon={eyeSlashIcon}
+          title={t('cannotAdvertise.title')}
+          body={t('cannotAdvertise.body')}
+        />
+      )}
       <NearbyList onChoose={choice.run} />
       {state.kind === 'nobody-nearby' && <SearchTips />}
     </Screen>

@@ -6,6 +6,7 @@ export type BlockedReason =
   | 'permission-denied'
   | 'permission-blocked'
   | 'bluetooth-off'
+  | 'scan-failed'
   | 'unsupported';
 
 /** `uid` is the member whom the dial shows: the target, or else the strongest signal. */
@@ -25,7 +26,8 @@ function findBlockedReason(radar: RadarState, isPaused: boolean): BlockedReason 
   if (isPaused) return 'paused';
   if (bluetoothPermission !== 'granted') return REASON_BY_PERMISSION[bluetoothPermission];
   if (bluetoothPower === 'off') return 'bluetooth-off';
-  return bluetoothPower === 'unsupported' ? 'unsupported' : null;
+  if (bluetoothPower === 'unsupported') return 'unsupported';
+  return radar.scanStatus === 'failed' ? 'scan-failed' : null;
 }
 
 export function deriveViewState(radar: RadarState, isPaused: boolean): RadarViewState {

@@ -3,7 +3,7 @@ import { BleManager, ScanMode, State, type Device } from 'react-native-ble-plx';
 import type { Advertisement, BluetoothRadio } from '@/adapters';
 import { BleAdvertiser } from '@/modules/ble-advertiser';
 
-import { toPermissionStatus } from './permissionStatus';
+import { toPermissionStatus } from '../permissionStatus';
 
 // No UUID filter is passed: a crew of 50 has 294 identifiers, far more than Android's filter slots.
 const SCAN_OPTIONS = { allowDuplicates: true, scanMode: ScanMode.LowLatency };

@@ -1,7 +1,7 @@
 import type { UwbObserver, UwbRadio, UwbSession } from '@/adapters';
 import { UwbRanging } from '@/modules/uwb-ranging';
 
-import { toPermissionStatus } from './permissionStatus';
+import { toPermissionStatus } from '../permissionStatus';
 
 function createSession(sessionId: number, localParameters: string): UwbSession {
   let subscriptions: { remove(): void }[] = [];
