@@ -32,7 +32,9 @@ export function AppProviders({ services, views, children }: AppProvidersProps): 
           <HapticsContext value={services.device.haptics}>
             <ThemeProvider scheme={appearance === 'system' ? systemScheme : appearance}>
               <GestureHandlerRootView style={styles.root}>
-                <SafeAreaProvider initialMetrics={initialWindowMetrics}><BottomSheetModalProvider>{children}</BottomSheetModalProvider></SafeAreaProvider>
+                <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                  <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                </SafeAreaProvider>
               </GestureHandlerRootView>
             </ThemeProvider>
           </HapticsContext>

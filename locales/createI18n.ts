@@ -2,6 +2,8 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n } from 'i18next';
 
+import { isolateRightToLeftText } from '@/lib/bidiText';
+
 import common from './en/common.json';
 import crew from './en/crew.json';
 import direct from './en/direct.json';
@@ -47,8 +49,8 @@ export function createI18n(languageTag: string): i18n {
     defaultNS: 'common',
     resources: { en },
     initAsync: false,
-    // React Native renders strings as text, so HTML escaping would show entities.
-    interpolation: { escapeValue: false },
+    // Replaces HTML escaping, whose entities React Native would show as text.
+    interpolation: { escape: isolateRightToLeftText },
   });
   return instance;
 }

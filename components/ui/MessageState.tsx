@@ -55,8 +55,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xl,
-    paddingVertical: spacing.lg,
+    gap: spacing.lg,
   },
   actions: { alignSelf: 'stretch', gap: spacing.sm },
 });

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useTheme } from '@/theme';
 
+import { FocusedFieldContext, useFieldScrolling } from './fieldScrolling';
 import { TopBar, type TopBarProps } from './TopBar';
 
 /** Above this text scale a pinned footer would leave the body too little room. */
@@ -39,6 +40,7 @@ export function Screen({
   const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
+  const { scrollViewRef, bodyRef, setFocusedField, handleViewportLayout } = useFieldScrolling();
   const isFooterPinned = !isScrollable || fontScale <= MAX_PINNED_FOOTER_FONT_SCALE;
 
   return (
@@ -52,8 +54,15 @@ export function Screen({
           <TopBar title={title} onBack={onBack} action={action} />
         )}
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
-            <View style={[styles.body, contentStyle]}>{children}</View>
+          <ScrollView
+            ref={scrollViewRef}
+            onLayout={handleViewportLayout}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.grow}
+          >
+            <View ref={bodyRef} style={[styles.body, contentStyle]}>
+              <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+            </View>
             {footer && !isFooterPinned ? <View style={styles.footer}>{footer}</View> : null}
           </ScrollView>
         ) : (

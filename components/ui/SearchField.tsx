@@ -21,10 +21,11 @@ interface SearchFieldProps extends Omit<FieldInputProps, 'style'> {
 export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isFocused, focusHandlers } = useFieldFocus(inputProps);
+  const { isFocused, fieldRef, focusHandlers } = useFieldFocus(inputProps);
 
   return (
     <View
+      ref={fieldRef}
       style={[
         styles.field,
         { backgroundColor: colors.field, borderColor: isFocused ? colors.text : colors.field },

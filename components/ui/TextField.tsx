@@ -18,7 +18,7 @@ interface TextFieldProps extends Omit<FieldInputProps, 'style'> {
 export function TextField({ label, hint, error, ...inputProps }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const { isFocused, focusHandlers } = useFieldFocus(inputProps);
+  const { isFocused, fieldRef, focusHandlers } = useFieldFocus(inputProps);
   useAnnouncement(error);
 
   const note = error || hint;
@@ -27,7 +27,7 @@ export function TextField({ label, hint, error, ...inputProps }: TextFieldProps)
   const paddingTop = spacing.sm + typography.caption.lineHeight * fontScale;
 
   return (
-    <View style={styles.container}>
+    <View ref={fieldRef} style={styles.container}>
       <View
         style={[
           styles.field,

@@ -42,8 +42,8 @@ export function createFakePhone(options: FakePhoneOptions = {}): FakePhone {
   const account: SavedAccount = { uid: null };
   let appProcess = launchFakeProcess(device, createFakeBackend(server, link, account));
 
-  return {
-    ...device,
+  // Babel compiles an object spread to assignments, which would read each getter only once.
+  const phone: Omit<FakePhone, keyof FakeDevice> = {
     get services() {
       return appProcess.services;
     },
@@ -64,4 +64,5 @@ export function createFakePhone(options: FakePhoneOptions = {}): FakePhone {
       return appProcess.services;
     },
   };
+  return Object.assign(phone, device);
 }

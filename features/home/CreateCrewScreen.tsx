@@ -1,16 +1,16 @@
-import { Redirect } from 'expo-router';
+import { Redirect, useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAppStore, useServices } from '@/contexts/ServicesContext';
+import { resetStack, type StackNavigation } from '@/features/shared/stackNavigation';
 import { useAsyncAction } from '@/features/shared/useAsyncAction';
-import { useResetStack } from '@/features/shared/useResetStack';
 
 import { CreateCrewView, type CreateCrewValues } from './CreateCrewView';
 
 export function CreateCrewScreen(): ReactElement {
   const { admission } = useServices();
-  const resetStack = useResetStack();
+  const navigation = useNavigation<StackNavigation>();
   const isInCrew = useAppStore('session', ({ status }) => status === 'in-crew');
   const isRadioConnected = useAppStore('connection', (connection) => connection.isRadioConnected);
   const [isCreated, setIsCreated] = useState(false);
@@ -22,8 +22,8 @@ export function CreateCrewScreen(): ReactElement {
   });
 
   useEffect(() => {
-    if (isCreated) resetStack('map', 'invite');
-  }, [isCreated, resetStack]);
+    if (isCreated) resetStack(navigation, 'map', 'invite');
+  }, [isCreated, navigation]);
 
   const isBusy = creation.isPending || isCreated;
   if (isInCrew && !isBusy) return <Redirect href="/map" />;

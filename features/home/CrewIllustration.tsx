@@ -5,8 +5,8 @@ import { Avatar, BrandArrow } from '@/components/ui';
 import { getMemberColor, radii, sizes, useTheme } from '@/theme';
 
 // The drawing's geometry, in points from its centre at a scale of 1.
-const DRAWING_SIZE = { width: 330, height: 380 };
-const MIN_SCALE = 0.4;
+const DRAWING_SIZE = { width: 330, height: 400 };
+const MIN_SCALE = 0.45;
 const ARROW = { size: 88, rotationDeg: 42 };
 const RINGS = [
   { radius: 70, opacity: 0.34 },

@@ -2,11 +2,12 @@ import infoIcon from '@iconify-icons/uil/info-circle';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner, Button, Screen, Text } from '@/components/ui';
 import { useAppStore, useServices } from '@/contexts/ServicesContext';
 import { NeedsInternetBanner } from '@/features/shared/NeedsInternetBanner';
+import { useIsCompactWindow } from '@/features/shared/useIsCompactWindow';
 import { sizes, spacing, ThemeProvider } from '@/theme';
 
 import { CrewIllustration } from './CrewIllustration';
@@ -16,7 +17,7 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const { membership } = useServices();
   const router = useRouter();
-  const isCompact = useWindowDimensions().height < sizes.compactWindowHeight;
+  const isCompact = useIsCompactWindow();
   const isOffline = useAppStore('connection', (connection) => connection.isOffline);
   const crewEndReason = useAppStore('profile', (profile) => profile.crewEndReason);
 
@@ -39,7 +40,10 @@ export function HomeScreen(): ReactElement {
 
   return (
     <ThemeProvider scheme="dark">
-      <Screen action={<SettingsButton />} footer={footer} contentStyle={styles.content}>
+      <Screen footer={footer} contentStyle={styles.content}>
+        <View style={[styles.corner, !crewEndReason && styles.overlaidCorner]}>
+          <SettingsButton />
+        </View>
         {crewEndReason && (
           <Banner
             tint="neutral"
@@ -66,5 +70,7 @@ export function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm },
+  corner: { alignSelf: 'flex-end', marginRight: -spacing.sm, zIndex: 1 },
+  overlaidCorner: { marginBottom: -sizes.touchTarget },
   pitch: { gap: spacing.sm },
 });

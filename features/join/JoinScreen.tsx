@@ -1,11 +1,11 @@
-import { Redirect, useRouter } from 'expo-router';
+import { Redirect, useNavigation, useRouter } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore, useServices } from '@/contexts/ServicesContext';
+import { resetStack, type StackNavigation } from '@/features/shared/stackNavigation';
 import { useAsyncAction } from '@/features/shared/useAsyncAction';
 import { useOwnMember } from '@/features/shared/useOwnMember';
-import { useResetStack } from '@/features/shared/useResetStack';
 import type { InvitationSecret } from '@/lib/model';
 
 import { JoinView } from './JoinView';
@@ -25,7 +25,7 @@ function JoinFlow({ invitation }: { invitation: InvitationSecret | 'malformed' }
   const { t } = useTranslation('join');
   const { admission, inbox } = useServices();
   const router = useRouter();
-  const resetStack = useResetStack();
+  const navigation = useNavigation<StackNavigation>();
   const ownMember = useOwnMember();
   const isRadioConnected = useAppStore('connection', (connection) => connection.isRadioConnected);
   const { state, retry } = useInvitationPreview(invitation);
@@ -40,8 +40,8 @@ function JoinFlow({ invitation }: { invitation: InvitationSecret | 'malformed' }
   });
 
   useEffect(() => {
-    if (hasJoined) resetStack('map');
-  }, [hasJoined, resetStack]);
+    if (hasJoined) resetStack(navigation, 'map');
+  }, [hasJoined, navigation]);
 
   useEffect(() => {
     if (currentCrewName === null) return;

@@ -43,7 +43,6 @@ function LinkEntryForm({ onSubmit }: Pick<LinkEntrySheetProps, 'onSubmit'>): Rea
         hint={t('linkEntry.hint')}
         error={isRejected ? t('linkEntry.error') : null}
         value={text}
-        autoFocus
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

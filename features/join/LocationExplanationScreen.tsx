@@ -5,12 +5,13 @@ import usersIcon from '@iconify-icons/uil/users-alt';
 import { useRouter } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, ErrorBanner, Headline, IconTile, ListRow, Screen } from '@/components/ui';
 import { useAppStore, useServices } from '@/contexts/ServicesContext';
 import { useAsyncAction } from '@/features/shared/useAsyncAction';
-import { sizes, spacing } from '@/theme';
+import { useIsCompactWindow } from '@/features/shared/useIsCompactWindow';
+import { spacing } from '@/theme';
 
 const POINTS = [
   { key: 'crewOnly', icon: usersIcon },
@@ -23,7 +24,7 @@ export function LocationExplanationScreen(): ReactElement {
   const { t } = useTranslation(['join', 'common']);
   const { permissions } = useServices();
   const router = useRouter();
-  const isCompact = useWindowDimensions().height < sizes.compactWindowHeight;
+  const isCompact = useIsCompactWindow();
   const isDecided = useAppStore(
     'device',
     ({ locationPermission }) => locationPermission.foreground !== 'undetermined',

@@ -16,7 +16,10 @@ interface SwitchCrewSheetProps {
 }
 
 /** Says what happens to the current crew, which for an organizer is a transfer or a deletion. */
-export function SwitchCrewSheet({ newCrewName, ...sheetProps }: SwitchCrewSheetProps): ReactElement {
+export function SwitchCrewSheet({
+  newCrewName,
+  ...sheetProps
+}: SwitchCrewSheetProps): ReactElement {
   const { t } = useTranslation('join');
   const ownMember = useOwnMember();
   const crewName = useAppStore('crew', ({ name }) => name) ?? t('switch.unnamedCrew');

@@ -1,9 +1,10 @@
 import type { TFunction } from 'i18next';
 
 import type { Tone } from '@/components/ui';
+import { isolateRightToLeftText } from '@/lib/bidiText';
 import { describeAge, type AgeTone } from '@/lib/lastSeen';
 import type { Member } from '@/lib/model';
-import { getMemberColor, MEMBER_COLORS } from '@/theme';
+import { getMemberColor, MEMBER_COLORS } from '@/theme/memberColors';
 
 // Each `t` is that of the default namespace: `useTranslation().t`.
 
@@ -35,7 +36,7 @@ export function formatMemberName(
   member: Member,
   members: Record<string, Member>,
 ): string {
-  const name = member.displayName ?? t('member.unnamed');
+  const name = isolateRightToLeftText(member.displayName ?? t('member.unnamed'));
   const isAmbiguous = Object.values(members).some(
     (other) =>
       other.uid !== member.uid &&

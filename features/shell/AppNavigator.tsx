@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAppStore } from '@/contexts/ServicesContext';
 import { MeetingPointDraftProvider } from '@/features/shared/MeetingPointDraftContext';
+import type { StackNavigation } from '@/features/shared/stackNavigation';
 import { useIsOrganizer } from '@/features/shared/useOwnMember';
 import { useTheme } from '@/theme';
 
@@ -22,6 +23,12 @@ export function AppNavigator(): ReactElement {
   return (
     <MeetingPointDraftProvider>
       <Stack
+        layout={({ navigation, children }) => (
+          <>
+            <RouteEffects navigation={navigation} />
+            {children}
+          </>
+        )}
         screenOptions={{
           headerShown: false,
           animation: isMotionReduced ? 'none' : 'default',
@@ -48,17 +55,16 @@ export function AppNavigator(): ReactElement {
         </Stack.Protected>
       </Stack>
       <NoticeOverlay />
-      <RouteEffects />
       <NavigationRequestHandler />
     </MeetingPointDraftProvider>
   );
 }
 
 /** A separate component, so that a change of path does not render the navigator again. */
-function RouteEffects(): null {
+function RouteEffects({ navigation }: { navigation: StackNavigation }): null {
   const pathname = usePathname();
   const { dismissAll } = useBottomSheetModal();
-  useSessionNavigation();
+  useSessionNavigation(navigation);
 
   // A sheet lies above the navigator, and would cover a screen that a link opens.
   useEffect(() => dismissAll(), [pathname, dismissAll]);

@@ -20,7 +20,11 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   return (
-    <Animated.View key={toast.id} entering={FadeIn.duration(durationsMs.normal)} style={styles.host}>
+    <Animated.View
+      key={toast.id}
+      entering={FadeIn.duration(durationsMs.normal)}
+      style={styles.host}
+    >
       <Toast text={toast.text} />
     </Animated.View>
   );

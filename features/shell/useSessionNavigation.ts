@@ -2,17 +2,16 @@ import { usePathname, useRouter } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
 import { useAppStore, useServices } from '@/contexts/ServicesContext';
-import { useResetStack } from '@/features/shared/useResetStack';
+import { resetStack, type StackNavigation } from '@/features/shared/stackNavigation';
 
 /**
  * Returns to Home when the crew ends. After a crew is created or joined, it opens the location
  * explanation on the first visit to the Map.
  */
-export function useSessionNavigation(): void {
+export function useSessionNavigation(navigation: StackNavigation): void {
   const { stores } = useServices();
   const router = useRouter();
   const pathname = usePathname();
-  const resetStack = useResetStack();
   const isInCrew = useAppStore('session', ({ status }) => status === 'in-crew');
   const wasInCrewRef = useRef(isInCrew);
   const isExplanationDueRef = useRef(false);
@@ -22,8 +21,8 @@ export function useSessionNavigation(): void {
     wasInCrewRef.current = isInCrew;
     isExplanationDueRef.current = isInCrew;
     // Join stays, because its invitation does not depend on the crew that ended.
-    if (!isInCrew && pathname !== '/join') resetStack('index');
-  }, [isInCrew, pathname, resetStack]);
+    if (!isInCrew && pathname !== '/join') resetStack(navigation, 'index');
+  }, [isInCrew, pathname, navigation]);
 
   useEffect(() => {
     if (pathname !== '/map' || !isExplanationDueRef.current) return;

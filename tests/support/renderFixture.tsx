@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import type { NativeViews } from '@/adapters';
@@ -39,6 +39,12 @@ export async function advanceTime(phone: FakePhone, durationMs = 0): Promise<voi
   });
 }
 
+/** Presses the button named `name`, and lets what it started settle. */
+export async function pressButton(phone: FakePhone, name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime(phone);
+}
+
 function FixtureLayout(): ReactElement {
   return (
     <MeetingPointDraftProvider>
@@ -60,6 +66,8 @@ export async function renderFixture(
     _layout: FixtureLayout,
     fixture: () => fixture.render(),
     index: () => null,
+    map: () => null,
+    invite: () => null,
     '[...path]': () => null,
   };
   await renderRoutes(routes, '/fixture', { phone, views });

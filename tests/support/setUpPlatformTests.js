@@ -1,12 +1,17 @@
 require('react-native-gesture-handler/jestSetup');
 
+// As on a phone. Without it expo-router assumes a server, and runs its layout effects late.
+globalThis.navigator = { product: 'ReactNative' };
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
-// The official mock lacks `useReducedMotion`.
-jest.mock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
+// The official mock lacks `useReducedMotion`. It is extended at its own path, from which
+// `expo-router/testing-library` loads it again.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: jest.fn(() => false),
 }));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 
 jest.mock(
   'react-native-safe-area-context',
@@ -14,11 +19,15 @@ jest.mock(
 );
 
 // The official mock lacks `__esModule` and `useBottomSheetScrollableCreator`.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-  useBottomSheetScrollableCreator: () => require('react-native').ScrollView,
-}));
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { ScrollView } = require('react-native');
+  const renderScrollView = (props) => <ScrollView {...props} />;
+  return {
+    __esModule: true,
+    ...require('@gorhom/bottom-sheet/mock'),
+    useBottomSheetScrollableCreator: () => renderScrollView,
+  };
+});
 
 // FlashList renders no row until it has measured its viewport.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
