@@ -8,6 +8,8 @@ const ASSUMED_ACCURACY_M = 15;
 const MIN_ERROR_M = 8;
 /** From about here, Bluetooth reaches the other phone. */
 const NEARBY_DISTANCE_M = 50;
+/** How far past the error a target stays close, so that GPS jitter does not toggle the arrow. */
+const CLOSE_HYSTERESIS_M = 5;
 
 export interface MeasuredCoordinates extends Coordinates {
   /** 0 for a pin, which is exact; null when the provider reports none. */
@@ -26,13 +28,21 @@ export interface Guidance {
   proximity: 'close' | 'imprecise' | 'nearby' | 'far';
 }
 
-function classifyProximity(distanceM: number, errorM: number): Guidance['proximity'] {
+function classifyProximity(
+  distanceM: number,
+  errorM: number,
+  wasClose: boolean,
+): Guidance['proximity'] {
   const isNearby = distanceM <= NEARBY_DISTANCE_M && errorM <= POOR_ACCURACY_M;
-  if (distanceM <= errorM) return isNearby ? 'close' : 'imprecise';
-  return isNearby ? 'nearby' : 'far';
+  if (!isNearby) return distanceM <= errorM ? 'imprecise' : 'far';
+  return distanceM <= errorM + (wasClose ? CLOSE_HYSTERESIS_M : 0) ? 'close' : 'nearby';
 }
 
-export function computeGuidance(from: MeasuredCoordinates, to: MeasuredCoordinates): Guidance {
+export function computeGuidance(
+  from: MeasuredCoordinates,
+  to: MeasuredCoordinates,
+  { wasClose = false } = {},
+): Guidance {
   const distanceM = computeDistanceM(from, to);
   const errorM = Math.max(
     MIN_ERROR_M,
@@ -42,6 +52,6 @@ export function computeGuidance(from: MeasuredCoordinates, to: MeasuredCoordinat
     distanceM,
     bearingDeg: computeBearingDeg(from, to),
     errorM,
-    proximity: classifyProximity(distanceM, errorM),
+    proximity: classifyProximity(distanceM, errorM, wasClose),
   };
 }

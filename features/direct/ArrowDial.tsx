@@ -64,7 +64,7 @@ export function ArrowDial({
           ]}
         />
       )}
-      <Animated.View testID="dial-rose" style={[styles.layer, roseStyle]}>
+      <Animated.View style={[styles.layer, roseStyle]}>
         <DialTicks diameter={diameter} />
         <Animated.View style={[styles.north, { top: diameter * NORTH_OFFSET_RATIO }, uprightStyle]}>
           <Text variant="captionStrong" tone="secondary" allowFontScaling={false}>
@@ -72,7 +72,7 @@ export function ArrowDial({
           </Text>
         </Animated.View>
       </Animated.View>
-      <Animated.View testID="dial-arrow" style={[styles.layer, arrowStyle]}>
+      <Animated.View style={[styles.layer, arrowStyle]}>
         <View
           style={[
             styles.dot,

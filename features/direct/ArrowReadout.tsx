@@ -1,19 +1,20 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text, useHaptics } from '@/components/ui';
 import { useDirectionSector } from '@/features/shared/useDirectionSector';
 import { useDirectionText } from '@/features/shared/useDirectionText';
+import { useIsCompactWindow } from '@/features/shared/useIsCompactWindow';
 import { formatDistanceParts } from '@/lib/distanceLabel';
 import { estimateWalkMinutes } from '@/lib/geo';
 import type { Guidance } from '@/lib/guidance';
-import { sizes, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { ArrowDial } from './ArrowDial';
+import { DetailLine } from './DetailLine';
 import { DialFrame } from './DialFrame';
 import type { DirectTarget } from './directState';
-import { LastSeenText } from './LastSeenText';
 import { useTargetColor } from './TargetAvatar';
 import { useGuidanceAnnouncement } from './useGuidanceAnnouncement';
 
@@ -25,9 +26,9 @@ const MAX_ESTIMATE_MINUTES = 120;
 
 function DistanceText({ distanceM }: { distanceM: number }): ReactElement {
   const { formatSpokenDistance } = useDirectionText();
-  const { height } = useWindowDimensions();
+  const isCompact = useIsCompactWindow();
   const { value, unit } = formatDistanceParts(distanceM);
-  const isSmall = height < sizes.compactWindowHeight || value.length > MAX_DISPLAY_VALUE_LENGTH;
+  const isSmall = isCompact || value.length > MAX_DISPLAY_VALUE_LENGTH;
 
   return (
     <Text
@@ -66,6 +67,10 @@ export function ArrowReadout({ target, guidance }: ArrowReadoutProps): ReactElem
 
   const isStale = target.kind === 'member' && target.summary.tone === 'stale';
   const walkMinutes = estimateWalkMinutes(distanceM);
+  const estimate =
+    walkMinutes < MAX_ESTIMATE_MINUTES
+      ? t('estimate.minutes', { count: walkMinutes })
+      : t('estimate.hours', { count: Math.round(walkMinutes / MINUTES_PER_HOUR) });
 
   return (
     <>
@@ -84,14 +89,7 @@ export function ArrowReadout({ target, guidance }: ArrowReadoutProps): ReactElem
         <Text variant="heading" align="center">
           {formatDirection(sector)}
         </Text>
-        <View style={styles.details}>
-          <Text tone="secondary" align="center" isTabular>
-            {walkMinutes < MAX_ESTIMATE_MINUTES
-              ? t('estimate.minutes', { count: walkMinutes })
-              : t('estimate.hours', { count: Math.round(walkMinutes / MINUTES_PER_HOUR) })}
-          </Text>
-          {target.kind === 'member' && <LastSeenText summary={target.summary} />}
-        </View>
+        <DetailLine text={estimate} target={target} />
       </View>
     </>
   );
@@ -101,10 +99,4 @@ const styles = StyleSheet.create({
   texts: { gap: spacing.xs },
   // A nested line height would replace the outer one on Android and clip the digits.
   unit: { lineHeight: undefined },
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.md,
-  },
 });

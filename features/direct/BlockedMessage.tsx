@@ -11,7 +11,6 @@ import { LocationBlockerButton } from '@/features/shared/LocationBlockerButton';
 import { useTheme } from '@/theme';
 
 import type { BlockingReason, DirectTarget } from './directState';
-import { LastSeenText } from './LastSeenText';
 
 interface BlockedMessageProps {
   target: DirectTarget;
@@ -31,7 +30,6 @@ export function BlockedMessage({ target, reason }: BlockedMessageProps): ReactEl
       return (
         <MessageState icon={crosshairIcon} title={title} body={body}>
           <ActivityIndicator aria-hidden color={colors.accentText} />
-          {target.kind === 'member' && <LastSeenText summary={target.summary} />}
         </MessageState>
       );
     default:

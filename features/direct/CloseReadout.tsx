@@ -7,9 +7,9 @@ import { formatDistanceLabel } from '@/lib/distanceLabel';
 import type { Guidance } from '@/lib/guidance';
 import { radii, spacing } from '@/theme';
 
+import { DetailLine } from './DetailLine';
 import { DialFrame } from './DialFrame';
 import { isTargetOutdated, type DirectTarget } from './directState';
-import { LastSeenText } from './LastSeenText';
 import { TargetAvatar, useTargetColor } from './TargetAvatar';
 
 const AVATAR_RATIO = 0.34;
@@ -54,12 +54,15 @@ export function CloseReadout({ target, guidance }: CloseReadoutProps): ReactElem
         <Text role="heading" variant="displaySmall" align="center">
           {t('close.title')}
         </Text>
-        <Text tone="secondary" align="center" isTabular>
-          {t(isTargetOutdated(target) ? 'close.outdatedBody' : 'close.body', {
-            distance: formatDistanceLabel(guidance.errorM + guidance.distanceM),
-          })}
+        <Text variant="heading" align="center">
+          {t(isTargetOutdated(target) ? 'close.outdated' : 'close.instruction')}
         </Text>
-        {target.kind === 'member' && <LastSeenText summary={target.summary} />}
+        <DetailLine
+          text={t('close.distance', {
+            distance: formatDistanceLabel(guidance.distanceM + guidance.errorM),
+          })}
+          target={target}
+        />
       </View>
     </>
   );

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
-const MIN_DIAMETER = 132;
+const MIN_DIAMETER = 116;
 const MAX_DIAMETER = 320;
 
 interface DialFrameProps {

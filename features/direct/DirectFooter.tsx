@@ -7,10 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Text, useHaptics } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useGoBack } from '@/features/shared/useGoBack';
+import { useIsCompactWindow } from '@/features/shared/useIsCompactWindow';
 import { MEETING_TARGET } from '@/packages/shared';
 import { spacing } from '@/theme';
 
 import { isWithinRadarRange, type DirectState, type DirectTarget } from './directState';
+import { PreciseLocationButton } from './PreciseLocationButton';
 
 interface DirectFooterProps {
   target: DirectTarget;
@@ -23,6 +25,7 @@ export function DirectFooter({ target, state }: DirectFooterProps): ReactElement
   const haptics = useHaptics();
   const router = useRouter();
   const goBack = useGoBack();
+  const isCompact = useIsCompactWindow();
   const hasArrived = useRef(false);
 
   function handleArrival(): void {
@@ -46,8 +49,9 @@ export function DirectFooter({ target, state }: DirectFooterProps): ReactElement
 
   return (
     <>
-      {state.kind === 'guiding' && (
-        <Text variant="subline" tone="secondary" align="center">
+      {state.kind === 'guiding' && <PreciseLocationButton />}
+      {state.kind === 'guiding' && state.guidance.proximity !== 'close' && (
+        <Text variant={isCompact ? 'caption' : 'subline'} tone="secondary" align="center">
           {t('notARoute')}
         </Text>
       )}

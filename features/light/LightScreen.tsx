@@ -31,14 +31,14 @@ export function LightScreen(): ReactElement {
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const { name, colorIndex } = useMemberSummary(useAppStore('profile', ({ uid }) => uid ?? ''));
+  const { name, displayName, colorIndex } = useMemberSummary(useAppStore('profile', ({ uid }) => uid ?? ''));
   useFullBrightness();
 
   const color = getMemberColor(colorIndex);
   const instruction = t('light.instruction', { color: t(`common:colors.${color.name}`) });
   useAnnouncement(instruction);
 
-  const fontSize = computeNameFontSize(name, {
+  const fontSize = computeNameFontSize(displayName ?? name, {
     width: width - 2 * spacing.gutter,
     height: height * NAME_HEIGHT_RATIO,
   });

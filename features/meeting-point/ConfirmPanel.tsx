@@ -26,7 +26,6 @@ export function ConfirmPanel({ coordinates, form, onSaved }: ConfirmPanelProps):
   const services = useServices();
   const haptics = useHaptics();
   const isOffline = useAppStore('connection', (connection) => connection.isOffline);
-  const hasMeetingPoint = useAppStore('crew', (crew) => crew.meetingPoint !== null);
   const distanceLabel = useOwnDistanceLabel(coordinates);
   useAnnouncement(t('confirm.title'));
 
@@ -40,7 +39,7 @@ export function ConfirmPanel({ coordinates, form, onSaved }: ConfirmPanelProps):
 
   const sentences = [
     distanceLabel && t('confirm.distance', { distance: distanceLabel }),
-    t(hasMeetingPoint ? 'confirm.replaces' : 'confirm.audience'),
+    t('confirm.instruction'),
   ];
 
   return (

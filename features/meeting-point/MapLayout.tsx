@@ -6,13 +6,15 @@ import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, Text } from '@/components/ui';
+import { useIsCompactWindow } from '@/features/shared/useIsCompactWindow';
 import { radii, shadows, sizes, spacing, useTheme } from '@/theme';
 
 /** How much of the map's bottom edge lies under the panel's rounded corners. */
 export const PANEL_OVERLAP = radii.sheet;
 const MAX_HINT_FONT_SCALE = 1.3;
+const MAX_CONTENT_PANEL_RATIO = 0.62;
 const LIST_PANEL_FLEX = 1.2;
-const COMPACT_LIST_PANEL_FLEX = 2.2;
+const COMPACT_LIST_PANEL_FLEX = 1.8;
 
 interface MapLayoutProps {
   map: ReactNode;
@@ -35,11 +37,12 @@ export function MapLayout({
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < sizes.compactWindowHeight;
+  const { height } = useWindowDimensions();
+  const isCompact = useIsCompactWindow();
   const isMapCovered = panelSize === 'full';
   const minMapHeight = insets.top + sizes.topBar + PANEL_OVERLAP;
   const panelStyles = {
-    content: styles.contentPanel,
+    content: [styles.contentPanel, { maxHeight: height * MAX_CONTENT_PANEL_RATIO }],
     list: { flex: isCompact ? COMPACT_LIST_PANEL_FLEX : LIST_PANEL_FLEX },
     full: [styles.fullPanel, { marginTop: -minMapHeight, paddingTop: insets.top + spacing.xs }],
   };

@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 import { ConfirmSheet, useHaptics } from '@/components/ui';
 import { useAppStore } from '@/contexts/ServicesContext';
 import { useGoBack } from '@/features/shared/useGoBack';
+import { useIsCompactWindow } from '@/features/shared/useIsCompactWindow';
 import { useIsOrganizer } from '@/features/shared/useOwnMember';
 import type { Coordinates, LabeledCoordinates } from '@/lib/model';
 
@@ -22,6 +23,7 @@ export function MeetingPointView({ initialStep }: { initialStep: Step }): ReactE
   const { t } = useTranslation('meetingPoint');
   const goBack = useGoBack();
   const haptics = useHaptics();
+  const isCompact = useIsCompactWindow();
   const isOrganizer = useIsOrganizer();
   const meetingPoint = useAppStore('crew', (crew) => crew.meetingPoint);
   const [chosenStep, setStep] = useState(initialStep);
@@ -72,6 +74,10 @@ export function MeetingPointView({ initialStep }: { initialStep: Step }): ReactE
 
   useBackInterception(previousStep !== null || hasTypedLabel, handleBack);
 
+  const pin = getPin();
+  // On a short phone the hint would cover the pin.
+  const isHintVisible = step.kind === 'search' && !(isCompact && pin);
+
   function renderPanel(): ReactElement {
     switch (step.kind) {
       case 'overview':
@@ -102,13 +108,13 @@ export function MeetingPointView({ initialStep }: { initialStep: Step }): ReactE
     <MapLayout
       map={
         <PinMap
-          pin={getPin()}
+          pin={pin}
           isAdjusting={step.kind === 'confirm'}
           onAdjust={movePin}
           onLongPress={handleLongPress}
         />
       }
-      hint={step.kind === 'overview' ? null : t(`hints.${step.kind}`)}
+      hint={isHintVisible ? t('longPressHint') : null}
       panelSize={getPanelSize(step)}
       onBack={handleBack}
     >

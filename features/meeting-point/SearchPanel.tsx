@@ -7,6 +7,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button, IconButton, SearchField, Text } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
+import { useIsCompactWindow } from '@/features/shared/useIsCompactWindow';
 import type { Coordinates } from '@/lib/model';
 import { spacing } from '@/theme';
 
@@ -42,6 +43,8 @@ export function SearchPanel({
   const services = useServices();
   const { state, retrySearch } = usePlaceSearch(input);
   const candidates = listCandidates(state, t);
+  const isCompact = useIsCompactWindow();
+  const isTitleVisible = !isExpanded && !(isCompact && selection);
   const searchedText = 'text' in state ? state.text : null;
 
   function selectCandidate(candidate: Candidate): void {
@@ -78,7 +81,7 @@ export function SearchPanel({
 
   return (
     <>
-      {!isExpanded && (
+      {isTitleVisible && (
         <Text role="heading" variant="sheetTitle" style={styles.title}>
           {t('search.title')}
         </Text>
