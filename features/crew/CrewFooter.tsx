@@ -22,11 +22,11 @@ export function CrewFooter({ onLeave, onDelete }: CrewFooterProps): ReactElement
   const { t } = useTranslation(['crew', 'map']);
   const router = useRouter();
   const isOrganizer = useIsOrganizer();
-  const isAlone = useAppStore('crew', (crew) => Object.keys(crew.members).length === 1);
+  const memberCount = useAppStore('crew', (crew) => Object.keys(crew.members).length);
 
   return (
     <View style={styles.footer}>
-      {isOrganizer && isAlone && (
+      {isOrganizer && memberCount === 1 && (
         <ListRow
           hasDivider
           leading={<IconTile icon={userPlusIcon} tint="accentSoft" />}
@@ -35,8 +35,13 @@ export function CrewFooter({ onLeave, onDelete }: CrewFooterProps): ReactElement
           onPress={() => router.navigate('/invite')}
         />
       )}
-      <SectionLabel style={styles.label}>{t('map:meetingPoint.name')}</SectionLabel>
-      <MeetingPointRow />
+      {/* Without members the crew has not synced, so its meeting point is unknown. */}
+      {memberCount > 0 && (
+        <>
+          <SectionLabel style={styles.label}>{t('map:meetingPoint.name')}</SectionLabel>
+          <MeetingPointRow />
+        </>
+      )}
       <View style={styles.buttons}>
         <Button
           label={t('leave.action')}

@@ -1,16 +1,26 @@
+import checkIcon from '@iconify-icons/uil/check';
 import ellipsisIcon from '@iconify-icons/uil/ellipsis-h';
 import { useRouter } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, IconButton, ListRow } from '@/components/ui';
+import { Badge, Icon, IconButton, ListRow } from '@/components/ui';
 import { useAppStore } from '@/contexts/ServicesContext';
 import { MemberAvatar } from '@/features/shared/MemberAvatar';
 import { joinLabels } from '@/features/shared/memberSummary';
 import { useMemberSummary } from '@/features/shared/useMemberSummary';
 import { useIsOrganizer } from '@/features/shared/useOwnMember';
-import { sizes, spacing, useTheme } from '@/theme';
+import { radii, sizes, spacing, useTheme } from '@/theme';
+
+function ArrivalMark(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.mark, { backgroundColor: colors.accent, borderColor: colors.background }]}>
+      <Icon icon={checkIcon} size={sizes.iconSmall} tone="onAccent" />
+    </View>
+  );
+}
 
 interface CrewMemberRowProps {
   uid: string;
@@ -25,11 +35,13 @@ export const CrewMemberRow = memo(function CrewMemberRow({
   const { colors } = useTheme();
   const router = useRouter();
   const summary = useMemberSummary(uid);
-  const { name, isOwn, position } = summary;
+  const { name, isOwn, position, arrival } = summary;
   const role = useAppStore('crew', (crew) => crew.members[uid]?.role);
   const isManageable = useIsOrganizer() && !isOwn;
   const status = summary.state === 'paused' ? null : summary.status;
+  const statusLine = joinLabels([summary.statusLine, status, summary.lowBattery]);
 
+  /** `undefined` keeps the row's chevron. */
   function renderTrailing(): ReactElement | null | undefined {
     if (isManageable) return null;
     return role === 'organizer' && !isOwn ? <Badge label={t('members.organizer')} /> : undefined;
@@ -38,11 +50,15 @@ export const CrewMemberRow = memo(function CrewMemberRow({
   return (
     <View testID={`crew-row-${uid}`} style={[styles.row, { borderBottomColor: colors.divider }]}>
       <ListRow
-        leading={<MemberAvatar member={summary} isStale={summary.isAvatarStale} />}
+        leading={
+          <View>
+            <MemberAvatar member={summary} isStale={summary.isAvatarStale} />
+            {arrival !== null && <ArrivalMark />}
+          </View>
+        }
         title={isOwn ? t('common:member.you', { name }) : name}
-        subtitle={joinLabels([summary.statusLine, status, summary.lowBattery])}
+        subtitle={arrival === null ? statusLine : `${statusLine}\n${arrival}`}
         subtitleTone={summary.textTone}
-        note={summary.arrival}
         trailing={renderTrailing()}
         onPress={position ? () => router.navigate(`/direct/member/${uid}`) : undefined}
         style={styles.summary}
@@ -67,4 +83,12 @@ const styles = StyleSheet.create({
     borderBottomWidth: sizes.border,
   },
   summary: { flex: 1 },
+  mark: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: -spacing.xs,
+    padding: spacing.xxs,
+    borderRadius: radii.pill,
+    borderWidth: sizes.focusRing,
+  },
 });

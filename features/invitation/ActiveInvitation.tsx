@@ -3,12 +3,14 @@ import shareIcon from '@iconify-icons/uil/share-alt';
 import offlineIcon from '@iconify-icons/uil/wifi-slash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner, Button, ErrorBanner, Headline, Text } from '@/components/ui';
-import { useAppStore, useServices } from '@/contexts/ServicesContext';
+import { useServices } from '@/contexts/ServicesContext';
 import { useAsyncAction } from '@/features/shared/useAsyncAction';
-import { sizes, spacing } from '@/theme';
+import { useCrewName } from '@/features/shared/useCrewName';
+import { useIsCompactWindow } from '@/features/shared/useIsCompactWindow';
+import { spacing } from '@/theme';
 
 import { InvitationCard } from './InvitationCard';
 import { InvitationChangeSheet, type InvitationChange } from './InvitationChangeSheet';
@@ -30,11 +32,10 @@ export function ActiveInvitation({
 }: ActiveInvitationProps): ReactElement {
   const { t } = useTranslation(['invitation', 'common']);
   const { shareSheet } = useServices().device;
-  const crewName = useAppStore('crew', (crew) => crew.name);
-  const isCompact = useWindowDimensions().height < sizes.compactWindowHeight;
+  const crewName = useCrewName();
+  const isCompact = useIsCompactWindow();
   const [change, setChange] = useState<InvitationChange | null>(null);
   const share = useAsyncAction(() => shareSheet.shareText(t('shareMessage', { link })));
-  const headline = crewName === null ? t('headlineUnnamed') : t('headline', { crewName });
   const isOffline = savedReason === 'offline';
 
   const footer = (
@@ -46,12 +47,9 @@ export function ActiveInvitation({
 
   return (
     <InviteLayout footer={footer}>
-      {isCompact ? (
-        <Text role="heading" variant="heading">
-          {headline}
-        </Text>
-      ) : (
-        <Headline title={headline} body={savedReason ? undefined : t('body')} />
+      {/* On a small phone the code comes first, so that it can be scanned without scrolling. */}
+      {!isCompact && (
+        <Headline title={t('headline', { crewName })} body={savedReason ? undefined : t('body')} />
       )}
       {isOffline && (
         <Banner icon={offlineIcon} title={t('savedNote.offlineTitle')} body={t('savedNote.body')} />
@@ -65,7 +63,6 @@ export function ActiveInvitation({
         />
       )}
       <InvitationCard link={link} expiresAtMs={expiresAtMs} />
-      {isCompact && <Text tone="secondary">{t('body')}</Text>}
       <View style={styles.buttons}>
         <Button
           isSmall
@@ -84,6 +81,11 @@ export function ActiveInvitation({
           style={styles.button}
         />
       </View>
+      {isCompact && (
+        <Text variant="subline" tone="secondary" align="center">
+          {t('body')}
+        </Text>
+      )}
       {change && <InvitationChangeSheet change={change} onClose={() => setChange(null)} />}
     </InviteLayout>
   );

@@ -6,6 +6,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { Card, Icon, Text } from '@/components/ui';
 import { useAppStore } from '@/contexts/ServicesContext';
+import { useIsCompactWindow } from '@/features/shared/useIsCompactWindow';
 import { describeTimeLeft } from '@/lib/lastSeen';
 import { radii, sizes, spacing, ThemeProvider, useTheme } from '@/theme';
 
@@ -21,12 +22,12 @@ interface InvitationCardProps {
 export function InvitationCard({ link, expiresAtMs }: InvitationCardProps): ReactElement {
   const { t } = useTranslation('invitation');
   const { colors } = useTheme();
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const timeLeft = useAppStore('time', ({ correctedNowMs }) => {
     const { unit, count } = describeTimeLeft(expiresAtMs - correctedNowMs);
     return unit === 'expired' ? t('expired.title') : t(`timeLeft.${unit}`, { count });
   });
-  const codeSize = height < sizes.compactWindowHeight ? sizes.qrCodeCompact : sizes.qrCode;
+  const codeSize = useIsCompactWindow() ? sizes.qrCodeCompact : sizes.qrCode;
   const size = Math.min(codeSize * (1 + 2 * QUIET_ZONE_RATIO), width - 2 * spacing.xxl);
 
   return (

@@ -12,6 +12,7 @@ import { OfflineNote } from '@/features/shared/OfflineNote';
 import { useAsyncAction } from '@/features/shared/useAsyncAction';
 import { useCrewName } from '@/features/shared/useCrewName';
 import { useIsOrganizer } from '@/features/shared/useOwnMember';
+import { getErrorCode } from '@/lib/appError';
 
 import { FactRow } from './FactRow';
 
@@ -23,7 +24,13 @@ export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactEleme
   const isOrganizer = useIsOrganizer();
   const hasFriends = useAppStore('crew', (crew) => Object.keys(crew.members).length > 1);
   const deletion = useAsyncAction(async () => {
-    await account.deleteAccount();
+    try {
+      await account.deleteAccount();
+    } catch (error) {
+      // The crew has ended by then, which closes this sheet before it can show the error.
+      if (getErrorCode(error) === 'storage-failure') inbox.showToast(t('incomplete'));
+      throw error;
+    }
     inbox.showToast(t('done'));
     onClose();
     router.dismissTo('/');

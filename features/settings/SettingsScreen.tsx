@@ -27,13 +27,14 @@ export function SettingsScreen(): ReactElement {
   const goBack = useGoBack();
   const { version } = useServices().device.appInfo;
   const ownMember = useOwnMember();
+  const isInCrew = useAppStore('session', ({ status }) => status === 'in-crew');
   const appearance = useAppStore('profile', (profile) => profile.appearance);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const closeSheet = (): void => setSheetName(null);
 
   return (
     <Screen title={t('title')} onBack={goBack}>
-      {ownMember && (
+      {isInCrew && ownMember && (
         <SettingsSection>
           <ListRow
             leading={<MemberAvatar member={ownMember} />}
