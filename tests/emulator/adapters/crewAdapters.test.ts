@@ -5,14 +5,13 @@ import type { CrewNotification, CrewObserver, MemberRef } from '@/adapters/backe
 import { createEmulatorBackend, EMULATOR_PORTS, type EmulatorBackend } from '@/dev/emulators';
 import { firestore } from '@/functions/src/runtime/admin';
 
+import { clearTimersAfterAll } from '../support/clearTimersAfterAll';
 import { generateId } from '../support/generateId';
 import { type LoopbackProxy, startLoopbackProxy } from '../support/loopbackProxy';
 import { callAs, createCrewAs, ENCODED_NAME, joinCrewAs, readDocument } from '../support/server';
 import { waitUntil } from '../support/waitUntil';
 
 const PAYLOAD = Uint8Array.of(1, 2, 3);
-
-const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
 
 interface Phone extends EmulatorBackend {
   ref: MemberRef;
@@ -88,11 +87,9 @@ afterEach(async () => {
   functionsProxy.close();
 });
 
-afterAll(async () => {
-  await firestore.terminate();
-  // A closed WebChannel leaves a 45 s timer behind, which would delay Jest's exit.
-  for (const { value: timer } of setTimeoutSpy.mock.results) clearTimeout(timer);
-});
+afterAll(() => firestore.terminate());
+
+clearTimersAfterAll();
 
 describe('callables', () => {
   function requestStatus(requestedCrewId = crewId): Promise<unknown> {

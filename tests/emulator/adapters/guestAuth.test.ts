@@ -5,6 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { createEmulatorBackend, EMULATOR_PORTS, type EmulatorBackend } from '@/dev/emulators';
 import { HOUR_MS, MINUTE_MS } from '@/packages/shared';
 
+import { clearTimersAfterAll } from '../support/clearTimersAfterAll';
 import { generateId } from '../support/generateId';
 import { type LoopbackProxy, startLoopbackProxy } from '../support/loopbackProxy';
 import { waitUntil } from '../support/waitUntil';
@@ -33,6 +34,8 @@ afterEach(async () => {
   await backend.dispose();
   proxy.close();
 });
+
+clearTimersAfterAll();
 
 it('signs up once for concurrent calls', async () => {
   proxy.setMode('hold');
