@@ -8,8 +8,7 @@ import type { BaseMapHandle } from '@/adapters';
 import { IconButton } from '@/components/ui';
 import { useNativeViews } from '@/contexts/NativeViewsContext';
 import { useAppStore, useServices } from '@/contexts/ServicesContext';
-import { OwnMarker } from '@/features/shared/OwnMarker';
-import { spacing, useTheme } from '@/theme';
+import { sizes, spacing, useTheme } from '@/theme';
 
 import type { MapViewport } from './layout/cameraFit';
 import type { OpenOverlay } from './mapOverlay';
@@ -66,11 +65,10 @@ export function CrewMap({ viewport, openOverlay }: CrewMapProps): ReactElement {
           openOverlay({ kind: 'long-press', coordinates });
         }}
       >
-        <MarkerLayer zoom={camera.zoom} onClusterPress={openCluster} />
-        <OwnMarker />
+        <MarkerLayer camera={camera} viewport={viewport} onClusterPress={openCluster} />
       </BaseMap>
       {isGridVisible && (
-        <View style={[styles.scale, { bottom: viewport.bottomInset + spacing.xxl + spacing.sm }]}>
+        <View style={[styles.scale, { bottom: viewport.bottomInset + spacing.md }]}>
           <ScaleBar camera={camera} />
         </View>
       )}
@@ -95,6 +93,11 @@ export function CrewMap({ viewport, openOverlay }: CrewMapProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scale: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
+  // The bottom-left corner belongs to the map provider's attribution.
+  scale: {
+    position: 'absolute',
+    right: 2 * spacing.lg + sizes.touchTarget,
+    pointerEvents: 'none',
+  },
   controls: { position: 'absolute', right: spacing.lg, gap: spacing.sm },
 });

@@ -9,7 +9,7 @@ import { sizes, useTheme } from '@/theme';
 
 import { computeScale } from './layout/mapScale';
 
-const MAX_WIDTH = 130;
+const MAX_WIDTH = 120;
 
 export function ScaleBar({ camera }: { camera: MapCamera }): ReactElement {
   const { t } = useTranslation('map');

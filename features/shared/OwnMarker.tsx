@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -41,7 +41,7 @@ function HeadingCone(): ReactElement {
 }
 
 /** The own position as a child of `BaseMap`. It renders nothing without a fix. */
-export function OwnMarker(): ReactElement | null {
+export const OwnMarker = memo(function OwnMarker(): ReactElement | null {
   const { t } = useTranslation('map');
   const { colors } = useTheme();
   const { MapMarker } = useNativeViews();
@@ -62,7 +62,7 @@ export function OwnMarker(): ReactElement | null {
       </View>
     </MapMarker>
   );
-}
+});
 
 const styles = StyleSheet.create({
   marker: { width: OWN_DOT_SIZE, height: OWN_DOT_SIZE },

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useAppStore } from '@/contexts/ServicesContext';
+import { isolateRightToLeftText } from '@/lib/bidiText';
 import type { Position } from '@/lib/model';
 import type { SharingState } from '@/packages/shared';
 import type { CrewState } from '@/stores/crewStore';
@@ -68,7 +69,8 @@ export function useMemberSummary(uid: string): MemberSummary {
     'time',
     useShallow(({ labelNowMs }) => describeActivity(activity, labelNowMs, t)),
   );
-  const isAvatarStale = labels.tone === 'stale' && name === displayName;
+  const isNameUnique = displayName !== null && name === isolateRightToLeftText(displayName);
+  const isAvatarStale = labels.tone === 'stale' && isNameUnique;
   const { position } = activity;
   return { ...labels, name, displayName, colorIndex, isAvatarStale, isOwn, position };
 }

@@ -1,6 +1,6 @@
 import type { MapCamera } from '@/adapters';
 import { offsetCoordinates } from '@/lib/geo';
-import { fitCamera, type ViewportSize } from '@/lib/mapProjection';
+import { fitCamera, type ViewportPadding, type ViewportSize } from '@/lib/mapProjection';
 import type { Coordinates, Fix } from '@/lib/model';
 import type { Stores } from '@/stores/createStores';
 
@@ -9,7 +9,8 @@ import { isPoorFix } from '../poorFix';
 const MAX_FIT_ZOOM = 17;
 const WORLD_CAMERA: MapCamera = { center: { lat: 20, lon: 0 }, zoom: 1 };
 /** Room for a marker or the pin at the edge. The right side also holds the map's controls. */
-const MARKER_MARGIN = { top: 64, right: 104, bottom: 72, left: 64 };
+const CREW_MARGIN: ViewportPadding = { top: 64, right: 112, bottom: 92, left: 64 };
+const OWN_MARGIN: ViewportPadding = { top: 32, right: 32, bottom: 32, left: 32 };
 /** The margins shrink on a small phone, so that they leave this share of the visible height. */
 const MIN_CONTENT_HEIGHT_RATIO = 0.3;
 
@@ -29,10 +30,14 @@ function listOwnPoints(ownFix: Fix | null): Coordinates[] {
   ];
 }
 
-function fitPoints(points: Coordinates[], viewport: MapViewport): MapCamera {
+function fitPoints(
+  points: Coordinates[],
+  viewport: MapViewport,
+  margin: ViewportPadding,
+): MapCamera {
   if (points.length === 0) return WORLD_CAMERA;
 
-  const { top, right, bottom, left } = MARKER_MARGIN;
+  const { top, right, bottom, left } = margin;
   const visibleHeight = Math.max(viewport.height - viewport.topInset - viewport.bottomInset, 0);
   const marginScale = Math.min(
     1,
@@ -50,14 +55,15 @@ function fitPoints(points: Coordinates[], viewport: MapViewport): MapCamera {
 /** Frames the own position, every friend and the meeting point; without any, the saved spots. */
 export function computeCrewCamera(stores: Stores, viewport: MapViewport): MapCamera {
   const { positions, meetingPoint } = stores.crew.getState();
-  const points = [
-    ...listOwnPoints(stores.device.getState().ownFix),
-    ...Object.values(positions),
-    ...(meetingPoint ? [meetingPoint] : []),
-  ];
-  return fitPoints(points.length > 0 ? points : stores.personal.getState().spots, viewport);
+  const { ownFix } = stores.device.getState();
+  const crewPoints = [...Object.values(positions), ...(meetingPoint ? [meetingPoint] : [])];
+  if (crewPoints.length > 0) {
+    return fitPoints([...listOwnPoints(ownFix), ...crewPoints], viewport, CREW_MARGIN);
+  }
+  if (ownFix) return computeOwnCamera(ownFix, viewport);
+  return fitPoints(stores.personal.getState().spots, viewport, CREW_MARGIN);
 }
 
 export function computeOwnCamera(ownFix: Fix, viewport: MapViewport): MapCamera {
-  return fitPoints(listOwnPoints(ownFix), viewport);
+  return fitPoints(listOwnPoints(ownFix), viewport, OWN_MARGIN);
 }

@@ -29,7 +29,8 @@ interface Box {
 
 const OFFSET_STEP_X = 22;
 const OFFSET_STEP_Y = 18;
-const MAX_OFFSET_STEP_COUNT = 10;
+const MAX_OFFSET_STEP_COUNT = 11;
+const NO_FOOTPRINT: Footprint = { left: 0, right: 0, top: 0, bottom: 0 };
 const NO_OFFSET: WorldPoint = { x: 0, y: 0 };
 
 const STEP_INDEXES = Array.from(
@@ -67,25 +68,50 @@ function createBox({ coordinates, footprint }: LayoutItem, originLon: number, zo
   return { anchor: { x: Math.round(x), y: Math.round(y) }, footprint };
 }
 
+function containsPoint(box: Box, point: WorldPoint): boolean {
+  return isOverlapping(box, { anchor: point, footprint: NO_FOOTPRINT });
+}
+
+function containsBox(outer: Box, { anchor, footprint }: Box): boolean {
+  return (
+    containsPoint(outer, { x: anchor.x - footprint.left, y: anchor.y - footprint.top }) &&
+    containsPoint(outer, { x: anchor.x + footprint.right, y: anchor.y + footprint.bottom })
+  );
+}
+
+/** The nearest free offset. A marker that is in view is not displaced out of it if avoidable. */
+function findFreeOffset(box: Box, occupiedBoxes: readonly Box[], visibleBox: Box): WorldPoint {
+  const moveBox = (offset: WorldPoint): Box => ({ ...box, anchor: addOffset(box.anchor, offset) });
+  const isFree = (offset: WorldPoint): boolean => {
+    const movedBox = moveBox(offset);
+    return !occupiedBoxes.some((occupiedBox) => isOverlapping(movedBox, occupiedBox));
+  };
+  if (isFree(NO_OFFSET)) return NO_OFFSET;
+
+  const visibleOffset = containsPoint(visibleBox, box.anchor)
+    ? CANDIDATE_OFFSETS.find((offset) => containsBox(visibleBox, moveBox(offset)) && isFree(offset))
+    : undefined;
+  return visibleOffset ?? CANDIDATE_OFFSETS.find(isFree) ?? NO_OFFSET;
+}
+
 /**
  * Gives each of `items`, in order, the nearest placement that overlaps neither `obstacles` nor an
  * earlier item. An item with no free placement within reach keeps its true position.
+ * `visibleArea` is the uncovered part of the map, around the camera's centre.
  */
 export function placeMarkers<Item extends LayoutItem>(
   items: readonly Item[],
   obstacles: readonly LayoutItem[],
+  visibleArea: LayoutItem,
   zoom: number,
 ): { item: Item; placement: Placement }[] {
-  const originLon = items[0]?.coordinates.lon ?? 0;
+  const originLon = visibleArea.coordinates.lon;
+  const visibleBox = createBox(visibleArea, originLon, zoom);
   const occupiedBoxes = obstacles.map((obstacle) => createBox(obstacle, originLon, zoom));
 
   return items.map((item) => {
     const { anchor, footprint } = createBox(item, originLon, zoom);
-    const offset =
-      CANDIDATE_OFFSETS.find((candidate) => {
-        const box = { anchor: addOffset(anchor, candidate), footprint };
-        return !occupiedBoxes.some((occupied) => isOverlapping(box, occupied));
-      }) ?? NO_OFFSET;
+    const offset = findFreeOffset({ anchor, footprint }, occupiedBoxes, visibleBox);
     occupiedBoxes.push({ anchor: addOffset(anchor, offset), footprint });
 
     const isDisplaced = offset.x !== 0 || offset.y !== 0;

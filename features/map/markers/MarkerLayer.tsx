@@ -1,37 +1,32 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { MapCamera } from '@/adapters';
 import { useAppStore } from '@/contexts/ServicesContext';
-import { estimatePinSize } from '@/features/shared/MeetingPointPin';
-import { OWN_DOT_SIZE } from '@/features/shared/OwnMarker';
-import type { Coordinates } from '@/lib/model';
-import { spacing } from '@/theme';
+import { OwnMarker } from '@/features/shared/OwnMarker';
 
+import type { MapViewport } from '../layout/cameraFit';
 import { listMapMarkers } from '../layout/mapMarkers';
-import { placeMarkers, type LayoutItem } from '../layout/markerLayout';
+import { placeMarkers } from '../layout/markerLayout';
+import {
+  createControlsObstacle,
+  createOwnObstacle,
+  createPinObstacle,
+  createVisibleArea,
+} from '../layout/obstacles';
 import { ClusterMarker } from './ClusterMarker';
 import { MeetingPointMarker } from './MeetingPointMarker';
 import { MemberMarker } from './MemberMarker';
 import { SpotMarker } from './SpotMarker';
 
-function createPinObstacle(coordinates: Coordinates, label: string): LayoutItem {
-  const { width, height } = estimatePinSize(label);
-  const footprint = { left: width / 2, right: width / 2, top: height, bottom: spacing.sm };
-  return { coordinates, footprint };
-}
-
-function createOwnObstacle(coordinates: Coordinates): LayoutItem {
-  const radius = OWN_DOT_SIZE / 2;
-  return { coordinates, footprint: { left: radius, right: radius, top: radius, bottom: radius } };
-}
-
 interface MarkerLayerProps {
-  zoom: number;
+  camera: MapCamera;
+  viewport: MapViewport;
   onClusterPress(uids: string[]): void;
 }
 
 /** Lays out every marker on each change; a marker is memoized and renders only if it differs. */
-export function MarkerLayer({ zoom, onClusterPress }: MarkerLayerProps): ReactElement {
+export function MarkerLayer({ camera, viewport, onClusterPress }: MarkerLayerProps): ReactElement {
   const { t } = useTranslation('map');
   const members = useAppStore('crew', (crew) => crew.members);
   const positions = useAppStore('crew', (crew) => crew.positions);
@@ -42,12 +37,10 @@ export function MarkerLayer({ zoom, onClusterPress }: MarkerLayerProps): ReactEl
   const obstacles = [
     meetingPoint && createPinObstacle(meetingPoint, meetingPoint.label || t('meetingPoint.name')),
     ownFix && createOwnObstacle(ownFix),
+    createControlsObstacle(camera, viewport),
   ].filter((obstacle) => obstacle !== null);
-  const markers = placeMarkers(
-    listMapMarkers({ members, positions }, spots, zoom),
-    obstacles,
-    zoom,
-  );
+  const items = listMapMarkers({ members, positions }, spots, camera.zoom);
+  const markers = placeMarkers(items, obstacles, createVisibleArea(camera, viewport), camera.zoom);
 
   // A later marker draws on top, so reversing puts the leader lines under the markers they pass.
   return (
@@ -69,6 +62,7 @@ export function MarkerLayer({ zoom, onClusterPress }: MarkerLayerProps): ReactEl
             return <SpotMarker key={item.spot.id} spot={item.spot} {...placement} />;
         }
       })}
+      <OwnMarker />
       {meetingPoint && <MeetingPointMarker meetingPoint={meetingPoint} />}
     </>
   );

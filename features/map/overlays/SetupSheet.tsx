@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Button, ErrorBanner, IconTile, Sheet, Text } from '@/components/ui';
 import { useAppStore, useServices } from '@/contexts/ServicesContext';
 import { useAsyncAction } from '@/features/shared/useAsyncAction';
-import { spacing } from '@/theme';
+import { sizes, spacing, useTheme } from '@/theme';
 
 import { SharingTimerOptions } from './SharingTimerOptions';
 import { useSetupPermissions, type SetupStep } from './useSetupPermissions';
@@ -24,13 +24,14 @@ interface PermissionStepProps {
 function PermissionStep({ step, requestPermission }: PermissionStepProps): ReactElement {
   const { t } = useTranslation('map');
   const status = useSetupPermissions()[step];
+  const borderBottomColor = useTheme().colors.divider;
   const request = useAsyncAction(requestPermission);
   const title = t(`setup.${step}.title`);
   const isGranted = status === 'granted';
   const actionKey = status === 'blocked' ? 'setup.openSettings' : 'setup.allow';
 
   return (
-    <View style={styles.step}>
+    <View style={[styles.step, { borderBottomColor }]}>
       <View style={styles.stepHeader}>
         <IconTile
           icon={isGranted ? checkIcon : STEP_ICONS[step]}
@@ -87,7 +88,7 @@ export function SetupSheet({ onClose }: { onClose(): void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  step: { gap: spacing.sm },
+  step: { gap: spacing.sm, paddingBottom: spacing.lg, borderBottomWidth: sizes.border },
   stepHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
 });

@@ -8,17 +8,19 @@ import { sizes, spacing, useTheme } from '@/theme';
 
 import { useCompass } from '../CompassContext';
 import type { TargetVector } from '../useGuidance';
+import { useIsNarrowLayout } from '../useIsNarrowLayout';
 
 /** A distance, and an arrow that follows the heading on the UI thread. */
 export function DistanceArrow({ distanceM, bearingDeg }: TargetVector): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowLayout();
   const { headingRotationDeg } = useCompass();
   const rotationStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${bearingDeg - headingRotationDeg.get()}deg` }],
   }));
 
   return (
-    <View style={styles.container}>
+    <View style={isNarrow ? styles.column : styles.row}>
       <Text variant="bar" isTabular>
         {formatDistanceLabel(distanceM)}
       </Text>
@@ -30,5 +32,6 @@ export function DistanceArrow({ distanceM, bearingDeg }: TargetVector): ReactEle
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  column: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -13,11 +13,13 @@ import { useIsOrganizer } from '@/features/shared/useOwnMember';
 import type { MeetingPoint } from '@/lib/model';
 import { spacing } from '@/theme';
 
+import { useIsNarrowLayout } from '../useIsNarrowLayout';
 import { useMeetingPointGuidance } from '../useMeetingPointGuidance';
 import { DistanceArrow } from './DistanceArrow';
 
 function MeetingPointRow({ meetingPoint }: { meetingPoint: MeetingPoint }): ReactElement {
   const { t } = useTranslation('map');
+  const isNarrow = useIsNarrowLayout();
   const arrivedCount = useArrivedUids().length;
   const arrivedText =
     arrivedCount > 0 ? t('meetingPoint.arrivedCount', { count: arrivedCount }) : null;
@@ -27,7 +29,7 @@ function MeetingPointRow({ meetingPoint }: { meetingPoint: MeetingPoint }): Reac
   return (
     <ListRow
       aria-label={spokenLabel}
-      leading={<IconTile icon={mapMarkerIcon} tint="accent" />}
+      leading={!isNarrow && <IconTile icon={mapMarkerIcon} tint="accent" />}
       title={meetingPoint.label || name}
       subtitle={joinLabels([meetingPoint.label ? name : null, arrivedText])}
       trailing={vector ? <DistanceArrow {...vector} /> : undefined}

@@ -31,9 +31,9 @@ export const MemberRow = memo(function MemberRow({ uid, onOpen }: MemberRowProps
     isPoorFix(position)
       ? t('member.accuracy', { distance: formatDistanceLabel(position.accuracyM) })
       : null,
-    summary.lowBattery,
   ];
-  const { vector, spokenLabel } = useGuidance(name, position, [...details, arrival]);
+  const lines = [joinLabels(details), summary.lowBattery, arrival];
+  const { vector, spokenLabel } = useGuidance(name, position, lines);
 
   function openDirect(): void {
     onOpen?.();
@@ -47,7 +47,7 @@ export const MemberRow = memo(function MemberRow({ uid, onOpen }: MemberRowProps
         aria-label={spokenLabel}
         leading={<MemberAvatar member={summary} isStale={summary.isAvatarStale} />}
         title={name}
-        subtitle={[joinLabels(details), arrival].filter(Boolean).join('\n')}
+        subtitle={lines.filter(Boolean).join('\n')}
         subtitleTone={summary.textTone}
         trailing={vector ? <DistanceArrow {...vector} /> : undefined}
         onPress={position ? openDirect : undefined}

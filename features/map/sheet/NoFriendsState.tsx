@@ -26,6 +26,7 @@ export function NoFriendsState(): ReactElement {
           icon={userPlusIcon}
           label={t('sheet.invite')}
           onPress={() => router.navigate('/invite')}
+          style={styles.button}
         />
       )}
     </View>
@@ -33,6 +34,7 @@ export function NoFriendsState(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  state: { gap: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  state: { gap: spacing.lg, paddingTop: spacing.xs },
+  button: { marginHorizontal: -spacing.sm },
   texts: { gap: spacing.xs },
 });

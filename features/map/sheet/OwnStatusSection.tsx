@@ -39,6 +39,7 @@ export function OwnStatusSection({ ownUid }: { ownUid: string }): ReactElement {
               isSelected={status === activeStatus}
               isDisabled={isPaused}
               onPress={() => setStatus.run(status === activeStatus ? null : status)}
+              style={styles.chip}
             />
           ))}
         </View>
@@ -59,4 +60,5 @@ export function OwnStatusSection({ ownUid }: { ownUid: string }): ReactElement {
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, marginTop: spacing.md },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chip: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
 });

@@ -1,35 +1,51 @@
 import usersIcon from '@iconify-icons/uil/users-alt';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Chip } from '@/components/ui';
+import { Chip, IconButton } from '@/components/ui';
 import { useAppStore } from '@/contexts/ServicesContext';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { SharingChip } from './SharingChip';
 
-/** The sharing chip wraps onto a second line before the crew button gets narrower than this. */
-const MIN_CREW_BUTTON_WIDTH = 128;
+// The crew button gives way to the sharing chip: it drops its count, then its name.
+const MIN_WIDTH_FOR_COUNT = 160;
+const MIN_WIDTH_FOR_NAME = 120;
 
 export function MapTopBar({ onSharingPress }: { onSharingPress(): void }): ReactElement {
   const { t } = useTranslation(['common', 'map']);
+  const { fontScale } = useWindowDimensions();
   const name = useAppStore('crew', (crew) => crew.name) ?? t('crew.unnamed');
   const memberCount = useAppStore('crew', (crew) => Object.keys(crew.members).length);
+  const [slotWidth, setSlotWidth] = useState(Infinity);
+  const label = t('map:crewButton.label', { name, count: memberCount });
+  const hasCount = memberCount > 0 && slotWidth >= MIN_WIDTH_FOR_COUNT * fontScale;
+
+  function openCrew(): void {
+    router.navigate('/crew');
+  }
 
   return (
     <View style={styles.bar}>
-      <View style={styles.crewSlot}>
-        <Chip
-          variant="floating"
-          icon={usersIcon}
-          label={name}
-          detail={memberCount > 0 ? String(memberCount) : undefined}
-          aria-label={t('map:crewButton.label', { name, count: memberCount })}
-          onPress={() => router.navigate('/crew')}
-          style={styles.crewButton}
-        />
+      <View
+        style={styles.crewSlot}
+        onLayout={(event) => setSlotWidth(event.nativeEvent.layout.width)}
+      >
+        {slotWidth >= MIN_WIDTH_FOR_NAME * fontScale ? (
+          <Chip
+            variant="floating"
+            icon={usersIcon}
+            label={name}
+            detail={hasCount ? String(memberCount) : undefined}
+            aria-label={label}
+            onPress={openCrew}
+            style={styles.crewButton}
+          />
+        ) : (
+          <IconButton variant="floating" icon={usersIcon} label={label} onPress={openCrew} />
+        )}
       </View>
       <SharingChip onPress={onSharingPress} />
     </View>
@@ -37,10 +53,10 @@ export function MapTopBar({ onSharingPress }: { onSharingPress(): void }): React
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, pointerEvents: 'box-none' },
+  bar: { flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
   crewSlot: {
-    flexGrow: 1,
-    flexBasis: MIN_CREW_BUTTON_WIDTH,
+    flex: 1,
+    minWidth: sizes.touchTarget,
     flexDirection: 'row',
     pointerEvents: 'box-none',
   },

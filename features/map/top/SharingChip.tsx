@@ -44,4 +44,4 @@ export function SharingChip({ onPress }: { onPress(): void }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ chip: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ chip: { flexShrink: 1 } });

@@ -1,0 +1,39 @@
+import type { MapCamera } from '@/adapters';
+import { estimatePinSize } from '@/features/shared/MeetingPointPin';
+import { OWN_DOT_SIZE } from '@/features/shared/OwnMarker';
+import type { Coordinates } from '@/lib/model';
+import { sizes, spacing } from '@/theme';
+
+import type { MapViewport } from './cameraFit';
+import type { LayoutItem } from './markerLayout';
+
+/** The bottom-right corner of the visible area that the two camera buttons take. */
+const CONTROLS_WIDTH = spacing.lg + sizes.touchTarget;
+const CONTROLS_HEIGHT = spacing.lg + 2 * sizes.touchTarget + spacing.sm;
+
+export function createPinObstacle(coordinates: Coordinates, label: string): LayoutItem {
+  const { width, height } = estimatePinSize(label);
+  const footprint = { left: width / 2, right: width / 2, top: height, bottom: spacing.sm };
+  return { coordinates, footprint };
+}
+
+export function createOwnObstacle(coordinates: Coordinates): LayoutItem {
+  const radius = OWN_DOT_SIZE / 2;
+  return { coordinates, footprint: { left: radius, right: radius, top: radius, bottom: radius } };
+}
+
+export function createVisibleArea({ center }: MapCamera, viewport: MapViewport): LayoutItem {
+  const { width, height, topInset, bottomInset } = viewport;
+  const top = height / 2 - topInset;
+  const bottom = height / 2 - bottomInset;
+  return { coordinates: center, footprint: { left: width / 2, right: width / 2, top, bottom } };
+}
+
+export function createControlsObstacle(camera: MapCamera, viewport: MapViewport): LayoutItem {
+  const { coordinates, footprint } = createVisibleArea(camera, viewport);
+  const { right, bottom } = footprint;
+  return {
+    coordinates,
+    footprint: { left: CONTROLS_WIDTH - right, right, top: CONTROLS_HEIGHT - bottom, bottom },
+  };
+}
