@@ -31,7 +31,9 @@ export function LightScreen(): ReactElement {
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const { name, displayName, colorIndex } = useMemberSummary(useAppStore('profile', ({ uid }) => uid ?? ''));
+  const { name, displayName, colorIndex } = useMemberSummary(
+    useAppStore('profile', ({ uid }) => uid ?? ''),
+  );
   useFullBrightness();
 
   const color = getMemberColor(colorIndex);

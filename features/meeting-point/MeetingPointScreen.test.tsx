@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { useEffect, useState, type ReactElement } from 'react';
 import { BackHandler, Platform } from 'react-native';
@@ -5,17 +6,17 @@ import { BackHandler, Platform } from 'react-native';
 import { createFakePhone, type FakePhone } from '@/dev/fakes/createFakePhone';
 import { createFakeViews } from '@/dev/fakes/fakeViews';
 import meetingPointFixtures from '@/dev/fixtures/meetingPoint';
-import { OWN_COORDINATES } from '@/dev/fixtures/sampleCrew';
 import { KEZAR_STADIUM, LONG_NAME_PLACE, STADIUMS } from '@/dev/fixtures/samplePlaces';
 import { useMeetingPointDraft } from '@/features/shared/MeetingPointDraftContext';
 import type { Coordinates, MeetingPoint } from '@/lib/model';
 import type { Place } from '@/packages/shared';
-import { advanceTime, renderFixture } from '@/tests/support/renderFixture';
+import { advanceTime, pressButton, renderFixture } from '@/tests/support/renderFixture';
 
 import { MeetingPointScreen } from './MeetingPointScreen';
 
 const DEBOUNCE_MS = 300;
 const KEZAR = { lat: KEZAR_STADIUM.lat, lon: KEZAR_STADIUM.lon };
+const OWN_COORDINATES = { lat: 37.7672, lon: -122.4612 };
 const MEADOW = { lat: 37.7694, lon: -122.458 };
 
 let phone: FakePhone;
@@ -30,11 +31,6 @@ async function startOrganizerPhone(): Promise<void> {
 
 async function renderScreen(element = <MeetingPointScreen />, views = createFakeViews()) {
   await renderFixture({ render: () => element }, { phone, views });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(phone);
 }
 
 function typeQuery(text: string): void {
@@ -64,7 +60,7 @@ function getMeetingPoint(): MeetingPoint | null {
   return phone.services.stores.crew.getState().meetingPoint;
 }
 
-function setDemoted(): void {
+function demoteOrganizer(): void {
   const { crew } = phone.services.stores;
   const members = Object.values(crew.getState().members).map((member) => [
     member.uid,
@@ -122,7 +118,7 @@ describe('search', () => {
     jest.spyOn(phone.services.search, 'searchPlaces').mockRejectedValueOnce(new Error('internal'));
     await searchFor('stadium');
 
-    await pressButton('Try again');
+    await pressButton(phone, 'Try again');
     await advanceTime(phone, DEBOUNCE_MS);
 
     expect(screen.getByText('Oracle Park')).toBeOnTheScreen();
@@ -148,7 +144,7 @@ describe('search', () => {
     await setOnline(false);
     await searchFor('37,7669 -122,456');
 
-    await pressButton(/^These coordinates/);
+    await pressButton(phone, /^These coordinates/);
 
     expect(screen.getByRole('button', { name: 'Use this position' })).toBeEnabled();
   });
@@ -157,7 +153,7 @@ describe('search', () => {
     await searchFor('670 Kezar Dr');
     expect(phone.geocoder.addresses).toEqual([]);
 
-    await pressButton(/Look up as a street address/);
+    await pressButton(phone, /Look up as a street address/);
 
     expect(phone.geocoder.addresses).toEqual(['670 Kezar Dr']);
   });
@@ -171,16 +167,16 @@ describe('search', () => {
   test('says when the geocoder finds nothing', async () => {
     await searchFor('0 Nowhere St');
 
-    await pressButton(/Look up as a street address/);
+    await pressButton(phone, /Look up as a street address/);
 
     expect(screen.getByText('No such address')).toBeOnTheScreen();
   });
 
   test('offers a search from the history once a result was selected', async () => {
     await searchFor('stadium');
-    await pressButton(/^Oracle Park/);
+    await pressButton(phone, /^Oracle Park/);
 
-    await pressButton('Clear text');
+    await pressButton(phone, 'Clear text');
 
     expect(screen.getByRole('button', { name: 'stadium' })).toBeOnTheScreen();
   });
@@ -188,7 +184,7 @@ describe('search', () => {
   test('clears the history', async () => {
     await act(() => phone.services.search.addHistoryEntry('stadium'));
 
-    await pressButton('Clear history');
+    await pressButton(phone, 'Clear history');
 
     expect(phone.services.stores.personal.getState().searchHistory).toEqual([]);
   });
@@ -201,9 +197,9 @@ describe('setting the pin', () => {
     await renderScreen();
     await searchFor('stadium');
 
-    await pressButton(/^Kezar Stadium/);
-    await pressButton('Use Kezar Stadium');
-    await pressButton('Set meeting point');
+    await pressButton(phone, /^Kezar Stadium/);
+    await pressButton(phone, 'Use Kezar Stadium');
+    await pressButton(phone, 'Set meeting point');
 
     expect(getMeetingPoint()).toMatchObject({ ...KEZAR, label: 'Kezar Stadium' });
     expect(screen).toHavePathname('/');
@@ -214,7 +210,7 @@ describe('setting the pin', () => {
     await renderScreen(<MeetingPointScreen />, views);
     await searchFor('stadium');
 
-    await pressButton(/^Kezar Stadium/);
+    await pressButton(phone, /^Kezar Stadium/);
 
     expect(views.cameraMoves.map(({ center }) => center)).toEqual([KEZAR]);
   });
@@ -224,9 +220,9 @@ describe('setting the pin', () => {
     await renderScreen();
     await searchFor('davies');
 
-    await pressButton(/^Louise/);
-    await pressButton(/^Use Louise/);
-    await pressButton('Set meeting point');
+    await pressButton(phone, /^Louise/);
+    await pressButton(phone, /^Use Louise/);
+    await pressButton(phone, 'Set meeting point');
 
     expect(getMeetingPoint()?.label).toBe('Louise M. Davies Symphony Hall and War…');
   });
@@ -236,10 +232,10 @@ describe('setting the pin', () => {
     await renderScreen();
     await searchFor('670 Kezar Dr');
 
-    await pressButton(/Look up as a street address/);
-    await pressButton(/^670 Kezar Dr/);
-    await pressButton('Use 670 Kezar Dr');
-    await pressButton('Set meeting point');
+    await pressButton(phone, /Look up as a street address/);
+    await pressButton(phone, /^670 Kezar Dr/);
+    await pressButton(phone, 'Use 670 Kezar Dr');
+    await pressButton(phone, 'Set meeting point');
 
     expect(getMeetingPoint()).toMatchObject({ ...KEZAR, label: '670 Kezar Dr' });
   });
@@ -247,8 +243,8 @@ describe('setting the pin', () => {
   test('saves the own position', async () => {
     await renderScreen();
 
-    await pressButton(/Where I'm standing/);
-    await pressButton('Set meeting point');
+    await pressButton(phone, /Where I'm standing/);
+    await pressButton(phone, 'Set meeting point');
 
     expect(getMeetingPoint()).toMatchObject({ ...OWN_COORDINATES, label: '' });
   });
@@ -257,7 +253,7 @@ describe('setting the pin', () => {
     await phone.services.sharing.pauseSharing();
     await renderScreen();
 
-    await pressButton('Resume sharing');
+    await pressButton(phone, 'Resume sharing');
 
     expect(screen.getByRole('button', { name: /Where I'm standing/ })).toBeOnTheScreen();
   });
@@ -272,7 +268,7 @@ describe('setting the pin', () => {
     }
     await renderScreen(<DraftSender />);
 
-    await pressButton('Set meeting point');
+    await pressButton(phone, 'Set meeting point');
 
     expect(getMeetingPoint()).toMatchObject(MEADOW);
   });
@@ -288,7 +284,7 @@ describe('confirming a long press', () => {
   test('saves where the map was dragged to', async () => {
     fireEvent(screen.getByTestId('base-map'), 'cameraIdle', { center: KEZAR, zoom: 17 }, true);
 
-    await pressButton('Set meeting point');
+    await pressButton(phone, 'Set meeting point');
 
     expect(getMeetingPoint()).toMatchObject(KEZAR);
   });
@@ -296,7 +292,7 @@ describe('confirming a long press', () => {
   test('accepts a label of 40 joined emoji', async () => {
     await typeLabel('👩🏽‍🎤'.repeat(40));
 
-    await pressButton('Set meeting point');
+    await pressButton(phone, 'Set meeting point');
 
     expect(getMeetingPoint()).toMatchObject({ ...MEADOW, label: '👩🏽‍🎤'.repeat(40) });
   });
@@ -304,7 +300,7 @@ describe('confirming a long press', () => {
   test('refuses a label of 41 graphemes', async () => {
     await typeLabel('a'.repeat(41));
 
-    await pressButton('Set meeting point');
+    await pressButton(phone, 'Set meeting point');
 
     expect(screen.getByText('Use 40 characters or fewer.')).toBeOnTheScreen();
     expect(getMeetingPoint()).toBeNull();
@@ -314,10 +310,21 @@ describe('confirming a long press', () => {
     jest.spyOn(phone.services.meetingPoint, 'setMeetingPoint').mockRejectedValue(new Error());
     await typeLabel('Big wheel');
 
-    await pressButton('Set meeting point');
+    await pressButton(phone, 'Set meeting point');
 
     expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Big wheel')).toBeOnTheScreen();
+  });
+
+  test('closes no other screen when a slow save finishes', async () => {
+    phone.link.setMode('delayed', 3000);
+    await pressButton(phone, 'Set meeting point');
+    act(() => router.push('/crew'));
+
+    await advanceTime(phone, 5000);
+
+    expect(getMeetingPoint()).toMatchObject(MEADOW);
+    expect(screen).toHavePathname('/crew');
   });
 
   test('cannot be confirmed while offline', async () => {
@@ -329,13 +336,13 @@ describe('confirming a long press', () => {
   test('asks before Back discards a typed label', async () => {
     await typeLabel('Big wheel');
 
-    await pressButton('Back');
+    await pressButton(phone, 'Back');
 
     expect(screen.getByText('Discard this pin?')).toBeOnTheScreen();
   });
 
   test('ends when the organizer role passes to someone else', () => {
-    setDemoted();
+    demoteOrganizer();
 
     expect(screen.queryByRole('button', { name: 'Set meeting point' })).toBeNull();
   });
@@ -349,19 +356,19 @@ describe('an existing pin', () => {
   });
 
   test('keeps its label when it is adjusted', async () => {
-    await pressButton('Move');
-    await pressButton(/Adjust the current pin/);
+    await pressButton(phone, 'Move');
+    await pressButton(phone, /Adjust the current pin/);
     longPressMap(KEZAR);
-    await pressButton('Set meeting point');
+    await pressButton(phone, 'Set meeting point');
 
     expect(getMeetingPoint()).toMatchObject({ ...KEZAR, label: 'Big wheel' });
   });
 
   test('is cleared only after a confirmation', async () => {
-    await pressButton('Clear');
+    await pressButton(phone, 'Clear');
     expect(getMeetingPoint()).not.toBeNull();
 
-    await pressButton('Clear meeting point');
+    await pressButton(phone, 'Clear meeting point');
 
     expect(getMeetingPoint()).toBeNull();
     expect(screen).toHavePathname('/');
@@ -374,13 +381,13 @@ describe('an existing pin', () => {
   });
 
   test('opens Direct', async () => {
-    await pressButton('Point me there');
+    await pressButton(phone, 'Point me there');
 
     expect(screen).toHavePathname('/direct/meeting-point');
   });
 
   test('offers a member no way to change it', () => {
-    setDemoted();
+    demoteOrganizer();
 
     longPressMap(KEZAR);
 
@@ -389,10 +396,10 @@ describe('an existing pin', () => {
 
   test("returns from Move with the platform's back control", async () => {
     const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-    await pressButton('Move');
+    await pressButton(phone, 'Move');
 
     if (Platform.OS === 'android') act(() => void addEventListener.mock.lastCall?.[1]());
-    else await pressButton('Back');
+    else await pressButton(phone, 'Back');
 
     expect(screen.getByRole('button', { name: 'Move' })).toBeOnTheScreen();
   });

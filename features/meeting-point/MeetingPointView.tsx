@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,20 +17,20 @@ import { MapLayout } from './MapLayout';
 import { NoMeetingPointPanel, OverviewPanel } from './OverviewPanel';
 import { PinMap } from './PinMap';
 import { SearchPanel } from './SearchPanel';
-import { EMPTY_SEARCH_STEP, getPreviousStep, OVERVIEW_STEP, type Step } from './step';
+import { EMPTY_SEARCH_STEP, getPreviousStep, resolveStep, type Step } from './step';
 import { useBackInterception } from './useBackInterception';
 
 export function MeetingPointView({ initialStep }: { initialStep: Step }): ReactElement {
   const { t } = useTranslation('meetingPoint');
   const goBack = useGoBack();
+  const navigation = useNavigation();
   const haptics = useHaptics();
   const isCompact = useIsCompactWindow();
   const isOrganizer = useIsOrganizer();
   const meetingPoint = useAppStore('crew', (crew) => crew.meetingPoint);
   const [chosenStep, setStep] = useState(initialStep);
   const [isDiscarding, setIsDiscarding] = useState(false);
-  // The role can pass to someone else while the screen is open.
-  const step = isOrganizer ? chosenStep : OVERVIEW_STEP;
+  const step = resolveStep(chosenStep, isOrganizer, meetingPoint !== null);
 
   const form = useLabelForm(step.kind === 'confirm' ? step.initialLabel : '');
   const label = useWatch({ control: form.control, name: 'label' });
@@ -59,6 +60,11 @@ export function MeetingPointView({ initialStep }: { initialStep: Step }): ReactE
     else startConfirming(coordinates, '');
   }
 
+  /** A slow request can finish after the user has left, when Back would close another screen. */
+  function closeIfFocused(): void {
+    if (navigation.isFocused()) goBack();
+  }
+
   function leaveStep(): void {
     Keyboard.dismiss();
     setIsDiscarding(false);
@@ -85,7 +91,7 @@ export function MeetingPointView({ initialStep }: { initialStep: Step }): ReactE
           <OverviewPanel
             meetingPoint={meetingPoint}
             onMove={() => setStep(EMPTY_SEARCH_STEP)}
-            onCleared={goBack}
+            onCleared={closeIfFocused}
           />
         ) : (
           <NoMeetingPointPanel onClose={goBack} />
@@ -100,7 +106,7 @@ export function MeetingPointView({ initialStep }: { initialStep: Step }): ReactE
           />
         );
       case 'confirm':
-        return <ConfirmPanel coordinates={step.coordinates} form={form} onSaved={goBack} />;
+        return <ConfirmPanel coordinates={step.coordinates} form={form} onSaved={closeIfFocused} />;
     }
   }
 

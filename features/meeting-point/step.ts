@@ -29,6 +29,16 @@ export const EMPTY_SEARCH_STEP: SearchStep = {
   isExpanded: false,
 };
 
+/** `chosenStep`, unless the role or the meeting point has changed under it. */
+export function resolveStep(
+  chosenStep: Step,
+  isOrganizer: boolean,
+  hasMeetingPoint: boolean,
+): Step {
+  if (!isOrganizer) return OVERVIEW_STEP;
+  return chosenStep.kind === 'overview' && !hasMeetingPoint ? EMPTY_SEARCH_STEP : chosenStep;
+}
+
 /** The step that Back leads to, or null if it closes the screen. */
 export function getPreviousStep(step: Step, hasMeetingPoint: boolean): Step | null {
   switch (step.kind) {
