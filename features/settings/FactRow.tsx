@@ -10,10 +10,10 @@ interface FactRowProps {
   text: string;
 }
 
-/** One item of a list that has an icon as its bullet. */
+/** A list item with an icon as its bullet. It takes focus, so that a keyboard can scroll to it. */
 export function FactRow({ icon, tone = 'secondary', text }: FactRowProps): ReactElement {
   return (
-    <View style={styles.row}>
+    <View accessible tabIndex={0} style={styles.row}>
       <Icon icon={icon} tone={tone} />
       <Text style={styles.text}>{text}</Text>
     </View>

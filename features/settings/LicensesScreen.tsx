@@ -20,15 +20,20 @@ interface Credit {
 const SOFTWARE_CREDITS: Credit[] = Object.entries<Record<string, string[]>>(licenseIndex).flatMap(
   ([license, namesByNotice]) =>
     Object.entries(namesByNotice).map(([notice, names]) => ({
-      title: names.join(', '),
-      body: joinLabels([license, notice || null]),
+      title: joinLabels([license, notice || null]),
+      body: names.join(', '),
     })),
 );
 
+/** It takes focus, so that a keyboard can scroll to it. */
 function CreditRow({ title, body, hasDivider }: Credit & { hasDivider: boolean }): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.row, hasDivider && styles.divider, { borderTopColor: colors.divider }]}>
+    <View
+      accessible
+      tabIndex={0}
+      style={[styles.row, hasDivider && styles.divider, { borderTopColor: colors.divider }]}
+    >
       <Text variant="sublineStrong">{title}</Text>
       <Text variant="subline" tone="secondary">
         {body}
