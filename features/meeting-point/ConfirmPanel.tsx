@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Button, ErrorBanner, Text, useAnnouncement, useHaptics } from '@/components/ui';
 import { useAppStore, useServices } from '@/contexts/ServicesContext';
 import { NameField } from '@/features/shared/NameField';
+import { OfflineNote } from '@/features/shared/OfflineNote';
 import { useAsyncAction } from '@/features/shared/useAsyncAction';
 import type { Coordinates } from '@/lib/model';
 import { MAX_LABEL_GRAPHEMES } from '@/packages/shared';
 import { spacing } from '@/theme';
 
 import type { LabelForm } from './labelForm';
-import { OfflineNote } from './OfflineNote';
 import { PanelBody, PanelFooter } from './Panel';
 import { useOwnDistanceLabel } from './useOwnDistanceLabel';
 
@@ -45,7 +45,7 @@ export function ConfirmPanel({ coordinates, form, onSaved }: ConfirmPanelProps):
   return (
     <>
       <PanelBody>
-        {isOffline ? <OfflineNote /> : <ErrorBanner error={saving.error} />}
+        {isOffline ? <OfflineNote body={t('offlineNote')} /> : <ErrorBanner error={saving.error} />}
         <View style={styles.heading}>
           <Text role="heading" variant="sheetTitle">
             {t('confirm.title')}

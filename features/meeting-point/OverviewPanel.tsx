@@ -7,12 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Text } from '@/components/ui';
 import { useAppStore } from '@/contexts/ServicesContext';
 import { formatElapsedTime, joinLabels } from '@/features/shared/memberSummary';
+import { OfflineNote } from '@/features/shared/OfflineNote';
 import { useIsOrganizer } from '@/features/shared/useOwnMember';
 import type { MeetingPoint } from '@/lib/model';
 import { spacing } from '@/theme';
 
 import { ArrivalList } from './ArrivalList';
-import { OfflineNote } from './OfflineNote';
 import { OrganizerControls } from './OrganizerControls';
 import { PanelBody, PanelFooter } from './Panel';
 import { useOwnDistanceLabel } from './useOwnDistanceLabel';
@@ -48,7 +48,7 @@ export function OverviewPanel({ meetingPoint, ...handlers }: OverviewPanelProps)
             ])}
           </Text>
         </View>
-        {isOrganizer && isOffline && <OfflineNote />}
+        {isOrganizer && <OfflineNote body={t('offlineNote')} />}
         <ArrivalList />
       </PanelBody>
       <PanelFooter>

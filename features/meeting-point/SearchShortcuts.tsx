@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconTile, ListRow } from '@/components/ui';
 import { useAppStore } from '@/contexts/ServicesContext';
+import { OfflineNote } from '@/features/shared/OfflineNote';
 import type { Coordinates } from '@/lib/model';
 import { spacing } from '@/theme';
 
-import { OfflineNote } from './OfflineNote';
 import { SearchHistory } from './SearchHistory';
 import { StandingRow } from './StandingRow';
 
@@ -30,7 +30,7 @@ export function SearchShortcuts({
     <>
       {isOffline && (
         <View style={styles.note}>
-          <OfflineNote />
+          <OfflineNote body={t('offlineNote')} />
         </View>
       )}
       <StandingRow onPick={(coordinates) => onPickLocation(coordinates, '')} />
