@@ -11,6 +11,7 @@ export type AppErrorCode =
   | 'storage-failure'
   | 'sharing-paused'
   | 'no-position'
+  | 'geocoder-needs-location'
   | 'spot-limit-reached'
   | 'position-link-malformed'
   | 'position-link-foreign'

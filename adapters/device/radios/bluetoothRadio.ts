@@ -3,6 +3,7 @@ import { BleManager, ScanMode, State, type Device } from 'react-native-ble-plx';
 import type { Advertisement, BluetoothRadio } from '@/adapters';
 import { BleAdvertiser } from '@/modules/ble-advertiser';
 
+import { ignoreError } from '../ignoreError';
 import { toPermissionStatus } from '../permissionStatus';
 
 // No UUID filter is passed: a crew of 50 has 294 identifiers, far more than Android's filter slots.
@@ -37,7 +38,7 @@ export function createBluetoothRadio(): BluetoothRadio {
 
     advertise(serviceUuid, onError) {
       BleAdvertiser.startAdvertising(serviceUuid).catch(onError);
-      return () => void BleAdvertiser.stopAdvertising();
+      return () => void BleAdvertiser.stopAdvertising().catch(ignoreError);
     },
 
     scan(onAdvertisement, onError) {
@@ -55,7 +56,7 @@ export function createBluetoothRadio(): BluetoothRadio {
       }, true);
       return () => {
         stateSubscription.remove();
-        void manager.stopDeviceScan();
+        manager.stopDeviceScan().catch(ignoreError);
       };
     },
   };

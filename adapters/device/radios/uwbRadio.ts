@@ -1,6 +1,7 @@
 import type { UwbObserver, UwbRadio, UwbSession } from '@/adapters';
 import { UwbRanging } from '@/modules/uwb-ranging';
 
+import { ignoreError } from '../ignoreError';
 import { toPermissionStatus } from '../permissionStatus';
 
 function createSession(sessionId: number, localParameters: string): UwbSession {
@@ -29,7 +30,7 @@ function createSession(sessionId: number, localParameters: string): UwbSession {
     },
     close() {
       subscriptions.forEach((subscription) => subscription.remove());
-      void UwbRanging.closeSession(sessionId);
+      UwbRanging.closeSession(sessionId).catch(ignoreError);
     },
   };
 }
