@@ -28,7 +28,7 @@ export function computeRadarIdentifier(
   return hexDigits.replace(/^(.{8})(.{4})(.{4})(.{4})(.{12})$/, '$1-$2-$3-$4-$5');
 }
 
-export interface IdentifierTableInput {
+interface IdentifierTableInput {
   crewKey: Uint8Array;
   keySalts: string[];
   uids: string[];

@@ -8,7 +8,7 @@ const START_WINDOW_MS = 31 * SECOND_MS;
 const RESTART_INTERVAL_MS = 25 * MINUTE_MS;
 const RETRY_DELAY_MS = 10 * SECOND_MS;
 
-export interface ScanObserver {
+interface ScanObserver {
   onStart(): void;
   onAdvertisement(advertisement: Advertisement): void;
   onError(error: unknown): void;
