@@ -1,3 +1,5 @@
+/// <reference types="expo/types" />
+
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';

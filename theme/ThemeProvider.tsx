@@ -1,8 +1,8 @@
-import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 
 import { colorsByScheme, type Colors, type ColorScheme } from './colors';
 
-export interface Theme {
+interface Theme {
   scheme: ColorScheme;
   colors: Colors;
 }
@@ -26,10 +26,4 @@ export function ThemeProvider({ scheme, children }: ThemeProviderProps): ReactEl
 
 export function useTheme(): Theme {
   return use(ThemeContext);
-}
-
-/** Declare `createStyles` at module level, so that it runs only when the theme changes. */
-export function useThemedStyles<Styles>(createStyles: (theme: Theme) => Styles): Styles {
-  const theme = useTheme();
-  return useMemo(() => createStyles(theme), [createStyles, theme]);
 }

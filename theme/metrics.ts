@@ -6,7 +6,6 @@ export const spacing = {
   lg: 16,
   xl: 24,
   xxl: 32,
-  xxxl: 48,
   gutter: 24,
 } as const;
 
@@ -34,7 +33,6 @@ export const sizes = {
   avatar: 48,
   avatarMarker: 40,
   avatarSmall: 32,
-  avatarLarge: 72,
   iconSmall: 16,
   icon: 20,
   iconLarge: 24,

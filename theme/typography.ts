@@ -12,7 +12,7 @@ const fonts = {
 
 export const typography = {
   /** The distance in Direct. */
-  display: { fontFamily: fonts.display, fontSize: 76, lineHeight: 88, letterSpacing: -3 },
+  display: { fontFamily: fonts.display, fontSize: 76, lineHeight: 88, letterSpacing: -1.5 },
   displaySmall: { fontFamily: fonts.display, fontSize: 44, lineHeight: 52, letterSpacing: -1.2 },
   hero: { fontFamily: fonts.heading, fontSize: 38, lineHeight: 42, letterSpacing: -1 },
   title: { fontFamily: fonts.heading, fontSize: 28, lineHeight: 32, letterSpacing: -0.7 },

@@ -24,6 +24,5 @@ export * from './Text';
 export * from './TextField';
 export * from './Toast';
 export * from './tones';
-export * from './TopBar';
 export * from './Touchable';
 export * from './useAnnouncement';

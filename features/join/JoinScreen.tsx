@@ -6,6 +6,7 @@ import { useAppStore, useServices } from '@/contexts/ServicesContext';
 import { resetStack, type StackNavigation } from '@/features/shared/stackNavigation';
 import { useAsyncAction } from '@/features/shared/useAsyncAction';
 import { useOwnMember } from '@/features/shared/useOwnMember';
+import { AppError } from '@/lib/appError';
 import type { InvitationSecret } from '@/lib/model';
 
 import { JoinView } from './JoinView';
@@ -34,7 +35,7 @@ function JoinFlow({ invitation }: { invitation: InvitationSecret | 'malformed' }
     state.kind === 'ready' && state.preview.relation === 'current' ? state.preview.crewName : null;
 
   const join = useAsyncAction(async (displayName: string) => {
-    if (invitation === 'malformed') return;
+    if (invitation === 'malformed') throw new AppError('invitation-malformed');
     await admission.joinCrew(invitation, displayName);
     setHasJoined(true);
   });

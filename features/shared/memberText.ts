@@ -10,7 +10,7 @@ import { getMemberColor, MEMBER_COLORS } from '@/theme/memberColors';
 
 const TEXT_TONES = { fresh: 'secondary', amber: 'amber', stale: 'stale' } as const;
 
-export interface LastSeen {
+interface LastSeen {
   /** "now", "4 min ago" or "stale 32 min". */
   label: string;
   ageTone: AgeTone;
