@@ -18,7 +18,7 @@ export interface ViewportSize {
   height: number;
 }
 
-interface ViewportPadding {
+export interface ViewportPadding {
   top: number;
   right: number;
   bottom: number;

@@ -10,12 +10,16 @@ import { sizes, useTheme } from '@/theme';
 import { computeScale } from './layout/mapScale';
 
 const MAX_WIDTH = 120;
+/** Further out, the projection's scale varies too much across the screen for one bar. */
+const MIN_ZOOM = 5;
 
-export function ScaleBar({ camera }: { camera: MapCamera }): ReactElement {
+export function ScaleBar({ camera }: { camera: MapCamera }): ReactElement | null {
   const { t } = useTranslation('map');
   const borderColor = useTheme().colors.textSecondary;
+  if (camera.zoom < MIN_ZOOM) return null;
+
   const { distanceM, width } = computeScale(camera.center.lat, camera.zoom, MAX_WIDTH);
-  const distance = formatDistanceLabel(distanceM);
+  const distance = formatDistanceLabel(distanceM).replace('.0 ', ' ');
 
   return (
     <View

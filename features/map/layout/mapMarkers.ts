@@ -3,11 +3,12 @@ import type { Coordinates, Spot } from '@/lib/model';
 import type { CrewState } from '@/stores/crewStore';
 
 import { clusterMarkers, type LayoutItem } from './markerLayout';
-import { computeMarkerFootprint } from './markerMetrics';
+import { computeMarkerFootprints } from './markerMetrics';
 
 /** More friends than this do not fit on a phone side by side, so neighbours share a marker. */
 const MAX_UNCLUSTERED_FRIEND_COUNT = 12;
 const CLUSTER_RADIUS = 80;
+const CLUSTER_HEAD_WIDTH = 72;
 
 export type MapMarkerItem = LayoutItem &
   (
@@ -23,8 +24,8 @@ interface LocatedFriend {
 }
 
 function createMemberItem({ uid, coordinates, hasCaption }: LocatedFriend): MapMarkerItem {
-  const footprint = computeMarkerFootprint(hasCaption ? 2 : 1);
-  return { kind: 'member', uid, coordinates, footprint };
+  const footprints = computeMarkerFootprints(hasCaption ? 2 : 1);
+  return { kind: 'member', uid, coordinates, footprints };
 }
 
 function createClusterItem([first, ...others]: [LocatedFriend, ...LocatedFriend[]]): MapMarkerItem {
@@ -33,7 +34,7 @@ function createClusterItem([first, ...others]: [LocatedFriend, ...LocatedFriend[
     kind: 'cluster',
     uids: [first.uid, ...others.map(({ uid }) => uid)],
     coordinates: first.coordinates,
-    footprint: computeMarkerFootprint(1),
+    footprints: computeMarkerFootprints(1, CLUSTER_HEAD_WIDTH),
   };
 }
 
@@ -60,7 +61,7 @@ export function listMapMarkers(
     kind: 'spot',
     spot,
     coordinates: spot,
-    footprint: computeMarkerFootprint(1),
+    footprints: computeMarkerFootprints(1),
   }));
   return [...friendItems, ...spotItems];
 }

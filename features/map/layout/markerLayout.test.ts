@@ -16,11 +16,11 @@ const VISIBLE_EXTENT = { left: 50, right: 270, top: 30, bottom: 300 };
 const ROUNDING_TOLERANCE = 1;
 
 function createItem(coordinates: Coordinates): LayoutItem {
-  return { coordinates, footprint: { left: WIDTH / 2, right: WIDTH / 2, top: 22, bottom: 48 } };
+  return { coordinates, footprints: [{ left: WIDTH / 2, right: WIDTH / 2, top: 22, bottom: 48 }] };
 }
 
 function computePlacements(points: Coordinates[], obstacles: Coordinates[] = []): Placement[] {
-  const visibleArea = { coordinates: points[0]!, footprint: VISIBLE_EXTENT };
+  const visibleArea = { coordinates: points[0]!, footprints: [VISIBLE_EXTENT] };
   return placeMarkers(points.map(createItem), obstacles.map(createItem), visibleArea, ZOOM).map(
     ({ placement }) => placement,
   );

@@ -2,7 +2,7 @@ import { wrapLongitude } from '@/lib/geo';
 import { projectToWorld, unprojectFromWorld, type WorldPoint } from '@/lib/mapProjection';
 import type { Coordinates } from '@/lib/model';
 
-/** How far a marker extends from its anchor on each side, in points. */
+/** A rectangle, as its extent from an anchor on each side, in points. An extent may be negative. */
 export interface Footprint {
   left: number;
   right: number;
@@ -12,7 +12,7 @@ export interface Footprint {
 
 export interface LayoutItem {
   coordinates: Coordinates;
-  footprint: Footprint;
+  footprints: readonly Footprint[];
 }
 
 /** Primitives only, so that a memoized marker renders only when its own placement changes. */
@@ -22,14 +22,14 @@ export interface Placement extends Coordinates {
   offsetY: number;
 }
 
-interface Box {
+interface Shape {
   anchor: WorldPoint;
-  footprint: Footprint;
+  footprints: readonly Footprint[];
 }
 
-const OFFSET_STEP_X = 22;
+const OFFSET_STEP_X = 18;
 const OFFSET_STEP_Y = 18;
-const MAX_OFFSET_STEP_COUNT = 11;
+const MAX_OFFSET_STEP_COUNT = 12;
 const NO_FOOTPRINT: Footprint = { left: 0, right: 0, top: 0, bottom: 0 };
 const NO_OFFSET: WorldPoint = { x: 0, y: 0 };
 
@@ -53,50 +53,79 @@ function addOffset(point: WorldPoint, offset: WorldPoint): WorldPoint {
   return { x: point.x + offset.x, y: point.y + offset.y };
 }
 
-function isOverlapping(first: Box, second: Box): boolean {
-  return (
-    first.anchor.x - first.footprint.left < second.anchor.x + second.footprint.right &&
-    second.anchor.x - second.footprint.left < first.anchor.x + first.footprint.right &&
-    first.anchor.y - first.footprint.top < second.anchor.y + second.footprint.bottom &&
-    second.anchor.y - second.footprint.top < first.anchor.y + first.footprint.bottom
-  );
-}
-
 /** Whole points keep markers that exactly adjoin from overlapping by a rounding error. */
-function createBox({ coordinates, footprint }: LayoutItem, originLon: number, zoom: number): Box {
+function createShape(
+  { coordinates, footprints }: LayoutItem,
+  originLon: number,
+  zoom: number,
+): Shape {
   const { x, y } = projectNear(coordinates, originLon, zoom);
-  return { anchor: { x: Math.round(x), y: Math.round(y) }, footprint };
+  return { anchor: { x: Math.round(x), y: Math.round(y) }, footprints };
 }
 
-function containsPoint(box: Box, point: WorldPoint): boolean {
-  return isOverlapping(box, { anchor: point, footprint: NO_FOOTPRINT });
+function moveShape(shape: Shape, offset: WorldPoint): Shape {
+  return { ...shape, anchor: addOffset(shape.anchor, offset) };
 }
 
-function containsBox(outer: Box, { anchor, footprint }: Box): boolean {
-  return (
-    containsPoint(outer, { x: anchor.x - footprint.left, y: anchor.y - footprint.top }) &&
-    containsPoint(outer, { x: anchor.x + footprint.right, y: anchor.y + footprint.bottom })
+function isOverlapping(first: Shape, second: Shape): boolean {
+  const deltaX = second.anchor.x - first.anchor.x;
+  const deltaY = second.anchor.y - first.anchor.y;
+  return first.footprints.some(({ left, right, top, bottom }) =>
+    second.footprints.some(
+      (other) =>
+        -left < deltaX + other.right &&
+        deltaX - other.left < right &&
+        -top < deltaY + other.bottom &&
+        deltaY - other.top < bottom,
+    ),
   );
+}
+
+function containsPoint(shape: Shape, point: WorldPoint): boolean {
+  return isOverlapping(shape, { anchor: point, footprints: [NO_FOOTPRINT] });
+}
+
+function containsShape(outer: Shape, { anchor, footprints }: Shape): boolean {
+  return footprints.every(
+    ({ left, right, top, bottom }) =>
+      containsPoint(outer, { x: anchor.x - left, y: anchor.y - top }) &&
+      containsPoint(outer, { x: anchor.x + right, y: anchor.y + bottom }),
+  );
+}
+
+function isShapeFree(shape: Shape, occupiedShapes: readonly Shape[]): boolean {
+  return !occupiedShapes.some((occupiedShape) => isOverlapping(shape, occupiedShape));
 }
 
 /** The nearest free offset. A marker that is in view is not displaced out of it if avoidable. */
-function findFreeOffset(box: Box, occupiedBoxes: readonly Box[], visibleBox: Box): WorldPoint {
-  const moveBox = (offset: WorldPoint): Box => ({ ...box, anchor: addOffset(box.anchor, offset) });
-  const isFree = (offset: WorldPoint): boolean => {
-    const movedBox = moveBox(offset);
-    return !occupiedBoxes.some((occupiedBox) => isOverlapping(movedBox, occupiedBox));
-  };
+function findFreeOffset(
+  shape: Shape,
+  occupiedShapes: readonly Shape[],
+  visibleShape: Shape,
+): WorldPoint {
+  const isFree = (offset: WorldPoint): boolean =>
+    isShapeFree(moveShape(shape, offset), occupiedShapes);
   if (isFree(NO_OFFSET)) return NO_OFFSET;
 
-  const visibleOffset = containsPoint(visibleBox, box.anchor)
-    ? CANDIDATE_OFFSETS.find((offset) => containsBox(visibleBox, moveBox(offset)) && isFree(offset))
+  const isVisible = (offset: WorldPoint): boolean =>
+    containsShape(visibleShape, moveShape(shape, offset));
+  const visibleOffset = containsPoint(visibleShape, shape.anchor)
+    ? CANDIDATE_OFFSETS.find((offset) => isVisible(offset) && isFree(offset))
     : undefined;
   return visibleOffset ?? CANDIDATE_OFFSETS.find(isFree) ?? NO_OFFSET;
 }
 
+function createPlacement(coordinates: Coordinates, offset: WorldPoint, zoom: number): Placement {
+  const { lat, lon } =
+    offset === NO_OFFSET
+      ? coordinates
+      : unprojectFromWorld(addOffset(projectToWorld(coordinates, zoom), offset), zoom);
+  return { lat, lon, offsetX: offset.x, offsetY: offset.y };
+}
+
 /**
- * Gives each of `items`, in order, the nearest placement that overlaps neither `obstacles` nor an
- * earlier item. An item with no free placement within reach keeps its true position.
+ * Places `items` so that they overlap neither `obstacles` nor each other; an earlier item has
+ * priority. An item with no free placement within reach keeps its true position.
  * `visibleArea` is the uncovered part of the map, around the camera's centre.
  */
 export function placeMarkers<Item extends LayoutItem>(
@@ -106,19 +135,14 @@ export function placeMarkers<Item extends LayoutItem>(
   zoom: number,
 ): { item: Item; placement: Placement }[] {
   const originLon = visibleArea.coordinates.lon;
-  const visibleBox = createBox(visibleArea, originLon, zoom);
-  const occupiedBoxes = obstacles.map((obstacle) => createBox(obstacle, originLon, zoom));
+  const visibleShape = createShape(visibleArea, originLon, zoom);
+  const occupiedShapes = obstacles.map((obstacle) => createShape(obstacle, originLon, zoom));
 
   return items.map((item) => {
-    const { anchor, footprint } = createBox(item, originLon, zoom);
-    const offset = findFreeOffset({ anchor, footprint }, occupiedBoxes, visibleBox);
-    occupiedBoxes.push({ anchor: addOffset(anchor, offset), footprint });
-
-    const isDisplaced = offset.x !== 0 || offset.y !== 0;
-    const { lat, lon } = isDisplaced
-      ? unprojectFromWorld(addOffset(projectToWorld(item.coordinates, zoom), offset), zoom)
-      : item.coordinates;
-    return { item, placement: { lat, lon, offsetX: offset.x, offsetY: offset.y } };
+    const shape = createShape(item, originLon, zoom);
+    const offset = findFreeOffset(shape, occupiedShapes, visibleShape);
+    occupiedShapes.push(moveShape(shape, offset));
+    return { item, placement: createPlacement(item.coordinates, offset, zoom) };
   });
 }
 

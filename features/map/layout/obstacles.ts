@@ -5,7 +5,7 @@ import type { Coordinates } from '@/lib/model';
 import { sizes, spacing } from '@/theme';
 
 import type { MapViewport } from './cameraFit';
-import type { LayoutItem } from './markerLayout';
+import type { Footprint, LayoutItem } from './markerLayout';
 
 /** The bottom-right corner of the visible area that the two camera buttons take. */
 const CONTROLS_WIDTH = spacing.lg + sizes.touchTarget;
@@ -14,26 +14,27 @@ const CONTROLS_HEIGHT = spacing.lg + 2 * sizes.touchTarget + spacing.sm;
 export function createPinObstacle(coordinates: Coordinates, label: string): LayoutItem {
   const { width, height } = estimatePinSize(label);
   const footprint = { left: width / 2, right: width / 2, top: height, bottom: spacing.sm };
-  return { coordinates, footprint };
+  return { coordinates, footprints: [footprint] };
 }
 
 export function createOwnObstacle(coordinates: Coordinates): LayoutItem {
   const radius = OWN_DOT_SIZE / 2;
-  return { coordinates, footprint: { left: radius, right: radius, top: radius, bottom: radius } };
+  const footprint = { left: radius, right: radius, top: radius, bottom: radius };
+  return { coordinates, footprints: [footprint] };
+}
+
+function computeVisibleFootprint({ width, height, topInset, bottomInset }: MapViewport): Footprint {
+  const top = height / 2 - topInset;
+  const bottom = height / 2 - bottomInset;
+  return { left: width / 2, right: width / 2, top, bottom };
 }
 
 export function createVisibleArea({ center }: MapCamera, viewport: MapViewport): LayoutItem {
-  const { width, height, topInset, bottomInset } = viewport;
-  const top = height / 2 - topInset;
-  const bottom = height / 2 - bottomInset;
-  return { coordinates: center, footprint: { left: width / 2, right: width / 2, top, bottom } };
+  return { coordinates: center, footprints: [computeVisibleFootprint(viewport)] };
 }
 
-export function createControlsObstacle(camera: MapCamera, viewport: MapViewport): LayoutItem {
-  const { coordinates, footprint } = createVisibleArea(camera, viewport);
-  const { right, bottom } = footprint;
-  return {
-    coordinates,
-    footprint: { left: CONTROLS_WIDTH - right, right, top: CONTROLS_HEIGHT - bottom, bottom },
-  };
+export function createControlsObstacle({ center }: MapCamera, viewport: MapViewport): LayoutItem {
+  const { right, bottom } = computeVisibleFootprint(viewport);
+  const footprint = { left: CONTROLS_WIDTH - right, right, top: CONTROLS_HEIGHT - bottom, bottom };
+  return { coordinates: center, footprints: [footprint] };
 }

@@ -1,6 +1,6 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { memo, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,11 +24,15 @@ const INITIAL_ROW_COUNT = 10;
 /** FlashList would otherwise scroll along with a row that changes rank. */
 const VISIBLE_CONTENT_POSITION = { disabled: true };
 
-interface CrewListProps {
+interface SectionProps {
   openOverlay: OpenOverlay;
 }
 
-const Cards = memo(function Cards({ openOverlay }: CrewListProps): ReactElement {
+interface CrewListProps extends SectionProps {
+  ref: Ref<FlashListRef<string>>;
+}
+
+const Cards = memo(function Cards({ openOverlay }: SectionProps): ReactElement {
   return (
     <View style={styles.cards}>
       <MeetingPointCard />
@@ -37,7 +41,7 @@ const Cards = memo(function Cards({ openOverlay }: CrewListProps): ReactElement 
   );
 });
 
-const Sections = memo(function Sections({ openOverlay }: CrewListProps): ReactElement {
+const Sections = memo(function Sections({ openOverlay }: SectionProps): ReactElement {
   const ownUid = useAppStore('profile', (profile) => profile.uid);
   return (
     <>
@@ -56,7 +60,7 @@ function getRowKey(uid: string): string {
   return uid;
 }
 
-export function CrewList({ openOverlay }: CrewListProps): ReactElement {
+export function CrewList({ ref, openOverlay }: CrewListProps): ReactElement {
   const { t } = useTranslation('map');
   const insets = useSafeAreaInsets();
   const ScrollComponent = useBottomSheetScrollableCreator();
@@ -70,6 +74,7 @@ export function CrewList({ openOverlay }: CrewListProps): ReactElement {
 
   return (
     <FlashList
+      ref={ref}
       data={listedUids}
       keyExtractor={getRowKey}
       renderItem={renderRow}

@@ -1,4 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +28,7 @@ export function CrewSheet({
 }: CrewSheetProps): ReactElement {
   const { t } = useTranslation('map');
   const sheetRef = useRef<BottomSheet>(null);
+  const listRef = useRef<FlashListRef<string>>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
 
@@ -40,6 +42,12 @@ export function CrewSheet({
       return () => subscription.remove();
     }, [isExpanded]),
   );
+
+  function handleSnap(snapIndex: number): void {
+    setIsExpanded(snapIndex > 0);
+    // The collapsed sheet does not scroll, so it must show the top of the list.
+    if (snapIndex === 0) listRef.current?.scrollToTop();
+  }
 
   const renderHandle = useCallback(
     () => (
@@ -69,9 +77,9 @@ export function CrewSheet({
       enableDynamicSizing={false}
       snapPoints={snapPoints}
       topInset={topInset}
-      onChange={(index) => setIsExpanded(index > 0)}
+      onChange={handleSnap}
     >
-      <CrewList openOverlay={openOverlay} />
+      <CrewList ref={listRef} openOverlay={openOverlay} />
     </BottomSheet>
   );
 }
