@@ -23,7 +23,7 @@ function mockFunctions(names: string[]) {
 
 jest.mock('./radios/createDeviceRadios', () => ({ createDeviceRadios: () => ({}) }));
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/netinfo', () =>
   mockFunctions(['configure', 'addEventListener']),
