@@ -40,6 +40,24 @@ describe('foreground publishing', () => {
     expectSeenAt(alex, sam, ORIGIN);
   });
 
+  test('jitter within the accuracy radius adds no write', async () => {
+    const { clock, sam } = await createCrewScenario();
+    sam.location.setState({ accuracyM: 10 });
+    const getWrites = recordPositionWrites(sam);
+    for (let index = 0; index < 60; index++) {
+      sam.location.moveTo(getPointEast(index % 2 === 0 ? 9 : -9));
+      await clock.advance(1000);
+    }
+    expect(getWrites()).toHaveLength(4);
+  });
+
+  test('a walk at an accuracy of 10 m still publishes after 10 m', async () => {
+    const { alex, sam } = await createCrewScenario();
+    sam.location.setState({ accuracyM: 10 });
+    await walk(sam, 7, 1.5);
+    expectSeenAt(alex, sam, getPointEast(10.5));
+  });
+
   test('a fast phone stays within one write a second', async () => {
     const { clock, sam } = await createCrewScenario();
     const getRequests = recordRequests(sam, 'writeLocation');
@@ -146,6 +164,39 @@ describe('outages', () => {
       expectSeenAt(alex, sam, newestPosition);
     },
   );
+
+  test('a write that timed out is retried at once', async () => {
+    const { clock, sam } = await createCrewScenario();
+    const getRequests = recordRequests(sam, 'writeLocation');
+    sam.link.setMode('hanging');
+    await walk(sam, 1, 12);
+    await clock.advance(10_000);
+    const [first, second] = getRequests();
+    expect(second.sentAtMs - first.sentAtMs).toBe(10_000);
+  });
+
+  test('a late write that replaces a newer position is followed by the newer one', async () => {
+    const { clock, alex, sam } = await createCrewScenario();
+    await setForeground(alex, false);
+    sam.link.setMode('delayed', 12_000);
+    await walk(sam, 2, 12);
+    sam.link.setMode('online');
+    await clock.advance(12_000);
+    await setForeground(alex, true);
+    expectSeenAt(alex, sam, getPointEast(24));
+  });
+
+  test('a first refusal is retried after 1.5 s, and a repeated one after 5 s', async () => {
+    const { server, clock, sam } = await createCrewScenario();
+    const { locations } = server.database.crews.get(getState(sam, 'profile').activeCrewId);
+    // A `sentAtMs` in the future makes the rate limit refuse every write.
+    locations.get(sam.account.uid).sentAtMs += MINUTE_MS;
+    const getRequests = recordRequests(sam, 'writeLocation');
+    await walk(sam, 1, 12);
+    await clock.advance(7000);
+    const times = getRequests().map((request) => request.sentAtMs);
+    expect(times.map((sentAtMs) => sentAtMs - times[0])).toEqual([0, 1500, 6500]);
+  });
 
   test('a stalled write makes the phone offline while the radio reports a connection', async () => {
     const { sam } = await createCrewScenario();

@@ -2,7 +2,12 @@ import type { Unsubscribe } from '@/adapters';
 import { getErrorCode } from '@/lib/appError';
 import { hasElapsed } from '@/lib/elapsedTime';
 import type { Fix, Position, StatusUpdate } from '@/lib/model';
-import { FOREGROUND_INTERVAL_MS, getBackgroundIntervalMs, hasMoved } from '@/lib/publishPolicy';
+import {
+  FOREGROUND_INTERVAL_MS,
+  getBackgroundIntervalMs,
+  hasMoved,
+  RECENT_FIX_COUNT,
+} from '@/lib/publishPolicy';
 import { MIN_LOCATION_WRITE_INTERVAL_MS, SECOND_MS } from '@/packages/shared';
 
 import type { CrewCredentials, ServiceContext } from '../context';
@@ -24,7 +29,6 @@ interface Delivery {
   credentials: CrewCredentials;
   fix: Fix;
   status: StatusUpdate;
-  acknowledgedAtMs: number;
 }
 
 export function buildOwnPosition({ stores }: ServiceContext, fix: Fix): Position {
@@ -37,13 +41,15 @@ export function isBackgroundUpdateDue({ stores, getCorrectedNowMs }: ServiceCont
   return hasElapsed(intervalMs, stores.profile.getState().lastSentAtMs, getCorrectedNowMs());
 }
 
-/** Publishes the newest fix when it is due. Older ones are never sent, because none is kept. */
+/** Publishes the newest fix when it is due. An older one is never sent. */
 export function createPositionPublisher(
   context: ServiceContext,
   { connection, createSender, ownFix }: Dependencies,
 ): Sender {
   const { adapters, stores } = context;
   let lastDelivery: Delivery | null = null;
+  let lastAcknowledgedAtMs: number | null = null;
+  let recentFixes: Fix[] = [];
   let sentStatus: StatusUpdate | null = null;
   let hasFailed = false;
   /** Lets a pocketed phone retry a failed write as soon as the network is back. */
@@ -53,18 +59,15 @@ export function createPositionPublisher(
     const nowMs = context.getCorrectedNowMs();
     const { ownStatus } = stores.crew.getState();
     const delivery = lastDelivery?.credentials === credentials ? lastDelivery : null;
-    if (delivery) {
-      if (fix === delivery.fix && ownStatus === delivery.status) return false;
-      if (!hasElapsed(MIN_LOCATION_WRITE_INTERVAL_MS, delivery.acknowledgedAtMs, nowMs))
-        return false;
-    }
+    if (fix === delivery?.fix && ownStatus === delivery.status) return false;
+    if (!hasElapsed(MIN_LOCATION_WRITE_INTERVAL_MS, lastAcknowledgedAtMs, nowMs)) return false;
     if (sentStatus && ownStatus !== sentStatus) return true;
 
     if (!stores.device.getState().isForeground) {
       const hasRecovered = stores.connection.getState().recoveryCount !== recoveryCountAtFailure;
       return isBackgroundUpdateDue(context) || (hasFailed && hasRecovered);
     }
-    if (!delivery || hasFailed || hasMoved(delivery.fix, fix)) return true;
+    if (!delivery || hasFailed || hasMoved(delivery.fix, fix, recentFixes)) return true;
     return hasElapsed(FOREGROUND_INTERVAL_MS, stores.profile.getState().lastSentAtMs, nowMs);
   }
 
@@ -82,9 +85,14 @@ export function createPositionPublisher(
     stores.profile.setState({ lastSentAtMs: sentAtMs });
 
     await adapters.crewWriter.writeLocation(credentials, encPayload);
-    const isLatestAttempt = stores.profile.getState().lastSentAtMs === sentAtMs;
-    if (!isLatestAttempt || context.getCredentials() !== credentials) return;
-    lastDelivery = { credentials, fix, status, acknowledgedAtMs: context.getCorrectedNowMs() };
+    if (context.getCredentials() !== credentials) return;
+    lastAcknowledgedAtMs = context.getCorrectedNowMs();
+    if (stores.profile.getState().lastSentAtMs !== sentAtMs) {
+      // This write timed out, and may have replaced a newer position: that one is due again.
+      lastDelivery = null;
+      return;
+    }
+    lastDelivery = { credentials, fix, status };
     stores.profile.setState({ lastDeliveredAtMs: sentAtMs });
     setFailed(false);
   }
@@ -109,6 +117,12 @@ export function createPositionPublisher(
     },
   });
 
+  function handleFixChange(fix: Fix | null): void {
+    recentFixes = fix ? [...recentFixes, fix].slice(-RECENT_FIX_COUNT) : [];
+    // With the fix discarded, as on Pause, nothing is waiting to be delivered.
+    if (!fix) setFailed(false);
+  }
+
   function publishInForeground(): Unsubscribe {
     function publishIfDue(): void {
       void ownFix.requestFixIfOlderThan(FOREGROUND_INTERVAL_MS);
@@ -127,9 +141,8 @@ export function createPositionPublisher(
     start: () =>
       combineSubscriptions([
         sender.start(),
-        stores.device.subscribe((device) => {
-          // With the fix discarded, as on Pause, nothing is waiting to be delivered.
-          if (!device.ownFix) setFailed(false);
+        stores.device.subscribe((current, previous) => {
+          if (current.ownFix !== previous.ownFix) handleFixChange(current.ownFix);
         }),
         runWhile(
           [stores.collection],

@@ -1,9 +1,11 @@
 import type { Unsubscribe } from '@/adapters';
+import { hasElapsed } from '@/lib/elapsedTime';
 import { SECOND_MS } from '@/packages/shared';
 
 import type { ServiceContext } from '../context';
 import { isTransportFailure, RETRY_DELAY_MS } from './requests';
 
+/** For a refusal that repeats. A single one can be a late write that used up the rate limit. */
 const REFUSAL_RETRY_DELAY_MS = 5 * SECOND_MS;
 
 /** One kind of write. It holds no queue: `getWrite` reads the newest value at the time of sending. */
@@ -33,6 +35,8 @@ export function createSender(
   let isStarted = false;
   let runningFlush: Promise<void> | null = null;
   let cancelRetryTimer: Unsubscribe | null = null;
+  let attemptStartedAtMs = 0;
+  let wasRefused = false;
 
   function cancelRetry(): void {
     cancelRetryTimer?.();
@@ -51,12 +55,21 @@ export function createSender(
     return write();
   }
 
+  function computeRetryDelayMs(isRefusal: boolean): number {
+    if (isRefusal && wasRefused) return REFUSAL_RETRY_DELAY_MS;
+    // The delay only spaces out attempts, and one that timed out has waited already.
+    return hasElapsed(RETRY_DELAY_MS, attemptStartedAtMs, adapters.clock.getNowMs())
+      ? 0
+      : RETRY_DELAY_MS;
+  }
+
   async function handleFailure(error: unknown): Promise<void> {
     job.onFailure?.(error);
     const isRefusal = !isTransportFailure(error);
+    const delayMs = computeRetryDelayMs(isRefusal);
+    wasRefused = isRefusal;
     if (isRefusal) await onRefusal(error);
     if (isStarted && stores.device.getState().isForeground) {
-      const delayMs = isRefusal ? REFUSAL_RETRY_DELAY_MS : RETRY_DELAY_MS;
       cancelRetryTimer = adapters.clock.setTimer(delayMs, retryNow);
     }
   }
@@ -70,8 +83,11 @@ export function createSender(
 
   async function sendUntilIdle(): Promise<void> {
     try {
-      do await context.sendRequest(sendDueWrite);
-      while (isWriteDue());
+      do {
+        attemptStartedAtMs = adapters.clock.getNowMs();
+        await context.sendRequest(sendDueWrite);
+        wasRefused = false;
+      } while (isWriteDue());
     } catch (error) {
       if (!(error instanceof WriteWithdrawnError)) await handleFailure(error);
     } finally {
