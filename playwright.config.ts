@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { requireExecutable } from './dev/scripts/prerequisites';
+import { getChromiumOptions } from './dev/scripts/chromiumOptions';
 import { PREVIEW_PORT } from './dev/scripts/previewServers';
 
 // `npm test` sets PREVIEW_URL. Without it, `npx playwright test` runs against `npm run dev`.
@@ -22,13 +22,6 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: requireExecutable('chromium'),
-      // After a failed request the Firestore SDK pings a Google host. The tests stay on loopback.
-      args: [
-        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
-        '--no-proxy-server',
-      ],
-    },
+    launchOptions: getChromiumOptions(),
   },
 });

@@ -6,10 +6,9 @@ import { ScriptError } from './prerequisites';
 
 const BUNDLE_TIMEOUT_MS = 300_000;
 
-/** Loads the fixture page. Throws a `ScriptError` with Metro's message if it does not bundle. */
+/** Loads the fixture page of the `baseURL`. Throws a `ScriptError` if it does not bundle or run. */
 export async function openFixturePage(
   page: Page,
-  previewUrl: string,
 ): Promise<{ fixtureNames: string[]; importErrors: string[] }> {
   // Metro's socket would reload the page in the middle of a run whenever a file is saved.
   await page.routeWebSocket(/./, () => {});
@@ -22,7 +21,7 @@ export async function openFixturePage(
   });
 
   async function readCatalog(): ReturnType<typeof openFixturePage> {
-    await page.goto(previewUrl + FIXTURE_PATH, { timeout: BUNDLE_TIMEOUT_MS });
+    await page.goto(FIXTURE_PATH, { timeout: BUNDLE_TIMEOUT_MS });
     await page.waitForFunction(() => window.gallery, null, { timeout: BUNDLE_TIMEOUT_MS });
     return page.evaluate(() => ({
       fixtureNames: window.gallery?.fixtureNames ?? [],

@@ -5,9 +5,10 @@ import { chromium, type Page } from '@playwright/test';
 
 import { COLOR_SCHEMES, SCREEN_SIZES } from '@/dev/preview/gallery/galleryApi';
 
+import { getChromiumOptions } from './chromiumOptions';
 import { openFixturePage, showFixture } from './fixturePage';
 import { ROOT_DIRECTORY } from './paths';
-import { requireExecutable, ScriptError } from './prerequisites';
+import { ScriptError } from './prerequisites';
 import { servePreviewExport } from './previewServers';
 import { runScript } from './runScript';
 
@@ -47,18 +48,19 @@ async function captureFixture(page: Page, name: string, width: number): Promise<
 }
 
 runScript(async (script) => {
-  const executablePath = requireExecutable('chromium');
+  const chromiumOptions = getChromiumOptions();
   const previewUrl = options.url ?? (await servePreviewExport(script));
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch(chromiumOptions);
   const failures = new Set<string>();
 
   for (const viewport of sizes) {
     const page = await browser.newPage({
+      baseURL: previewUrl,
       viewport,
       deviceScaleFactor: Number(options.scale),
       reducedMotion: 'reduce',
     });
-    const { fixtureNames, importErrors } = await openFixturePage(page, previewUrl);
+    const { fixtureNames, importErrors } = await openFixturePage(page);
     const selectedNames = fixtureNames.filter((name) => nameFilter.test(name));
     importErrors.forEach((message) => failures.add(message));
     if (selectedNames.length === 0) failures.add(`No fixture name matches ${nameFilter}.`);

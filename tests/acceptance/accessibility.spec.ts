@@ -13,10 +13,9 @@ test.use({ viewport: SCREEN_SIZES[0] });
 for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex++) {
   test(`axe finds no violation in the fixtures, part ${shardIndex + 1} of ${SHARD_COUNT}`, async ({
     page,
-    baseURL = '',
   }) => {
     test.slow();
-    const { fixtureNames, importErrors } = await openFixturePage(page, baseURL);
+    const { fixtureNames, importErrors } = await openFixturePage(page);
     const shardNames = fixtureNames.filter((_name, index) => index % SHARD_COUNT === shardIndex);
     const findings: string[] = [];
 

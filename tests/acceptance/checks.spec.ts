@@ -170,7 +170,7 @@ test('check 10: phones within 5 m are "very close" until one is backgrounded', a
 
 test('check 11: "I\'m here" tells the crew and closes Direct', async ({ alex, sam }) => {
   await setMeetingPoint(alex, PIN_POSITION, 'Sound desk');
-  await sam.tap(/^Meeting point, Sound desk.*arrived/i);
+  await sam.getPin().click();
   await sam.moveTo(PIN_POSITION);
 
   await sam.tap("I'm here");

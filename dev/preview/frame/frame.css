@@ -23,14 +23,13 @@
   position: fixed;
   z-index: 100000;
   pointer-events: none;
-  mix-blend-mode: difference;
-  filter: grayscale(1);
 }
 
 .status-bar {
   top: 0;
   left: 10%;
   color: #fff;
+  mix-blend-mode: difference;
   font:
     600 14px / var(--inset-top) system-ui,
     sans-serif;
@@ -46,7 +45,7 @@
   width: 134px;
   height: 5px;
   border-radius: 3px;
-  background: #fff;
+  background: #7c8789;
 }
 
 .map-credit {

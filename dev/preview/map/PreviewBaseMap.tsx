@@ -71,7 +71,8 @@ export function PreviewBaseMap({ ref, streetMap, ...props }: PreviewBaseMapProps
       <svg
         aria-hidden
         data-testid="base-map"
-        style={{ ...FILL_PARENT, cursor: 'grab', touchAction: 'none' }}
+        // On its own layer, the streets are not repainted when a marker or a sheet moves over them.
+        style={{ ...FILL_PARENT, cursor: 'grab', touchAction: 'none', willChange: 'transform' }}
         {...gestureHandlers}
       >
         <svg x="50%" y="50%" overflow="visible" pointerEvents="none">
