@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import type { RawFix, Unsubscribe } from '@/adapters';
 import { hasElapsed } from '@/lib/elapsedTime';
 import { isValidFix, selectFix } from '@/lib/fixFilter';
@@ -41,7 +43,8 @@ export function createOwnFixTracker(context: ServiceContext): OwnFixTracker {
     };
     const current = stores.device.getState().ownFix;
     const ownFix = selectFix(current, candidate, nowMs);
-    if (ownFix !== current) stores.device.setState({ ownFix });
+    // In the foreground, the watcher and the background task each deliver the same fix.
+    if (!shallow(ownFix, current)) stores.device.setState({ ownFix });
   }
 
   /** The fix was dated either before or after the clock went wrong: assume the older of the two. */

@@ -58,6 +58,14 @@ describe('foreground publishing', () => {
     expectSeenAt(alex, sam, getPointEast(10.5));
   });
 
+  test('a fix from both the watcher and the background task is stored once', async () => {
+    const { sam } = await createCrewScenario();
+    const storedFixes = new Set();
+    sam.services.stores.device.subscribe(({ ownFix }) => storedFixes.add(ownFix));
+    await walk(sam, 1, 1);
+    expect(storedFixes.size).toBe(1);
+  });
+
   test('a fast phone stays within one write a second', async () => {
     const { clock, sam } = await createCrewScenario();
     const getRequests = recordRequests(sam, 'writeLocation');
