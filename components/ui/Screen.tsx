@@ -56,6 +56,8 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             ref={scrollViewRef}
+            // A hardware keyboard can then scroll a screen that holds only text.
+            tabIndex={0}
             onLayout={handleViewportLayout}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.grow}

@@ -65,11 +65,7 @@ test('a saved spot opens in Direct after a restart in flight mode', async ({ ale
   await alex.restartApp();
   await expect(alex.app.getByTestId('map-marker').getByText('Tent')).toBeAttached();
   await expandMapSheet(alex);
-  // The spot's row follows its marker, which has the same name.
-  await alex
-    .getButton(/^Saved spot, Tent/)
-    .last()
-    .click();
+  await alex.tap(/^Tent, /);
 
   await expect(alex.app.getByRole('img', { name: /^Tent, 100 metres/ })).toBeVisible();
 });
