@@ -22,7 +22,7 @@ export interface Candidate {
 }
 
 /** Shortens `name` with an ellipsis to fit a meeting point's label. */
-export function truncateLabel(name: string): string {
+function truncateLabel(name: string): string {
   const graphemes = [...splitGraphemes(name)];
   if (graphemes.length <= MAX_LABEL_GRAPHEMES) return name;
   const keptText = graphemes.slice(0, MAX_LABEL_GRAPHEMES - 1).join('');
