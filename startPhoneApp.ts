@@ -5,6 +5,7 @@ import type { BackendAdapters } from '@/adapters';
 import { defineBackgroundTask } from '@/adapters/device/backgroundTask';
 import { createDeviceAdapters } from '@/adapters/device/createDeviceAdapters';
 import { createNativeViews } from '@/adapters/device/createNativeViews';
+import { wrapFetch } from '@/adapters/firebase/wrapFetch';
 import notificationTexts from '@/locales/en/notifications.json';
 import { registerApp } from '@/registerApp';
 import { createServices } from '@/services/createServices';
@@ -20,6 +21,8 @@ interface PhoneAppOptions {
  * also loads that file without a UI, only to run the background task.
  */
 export function startPhoneApp(options: PhoneAppOptions): void {
+  globalThis.fetch = wrapFetch(globalThis.fetch);
+
   const services = createServices({
     ...createDeviceAdapters({
       linkOrigin: options.linkOrigin,

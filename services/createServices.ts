@@ -42,7 +42,7 @@ export function createServices(adapters: Adapters): Services {
   const notifications = createNotifications(context, inbox, i18n);
   const arrivals = createArrivals(context, createSender, inbox, i18n);
   const pendingLeaves = createPendingLeaves(context, createSender);
-  const membership = createMembershipService(context, session, membershipCheck);
+  const membership = createMembershipService(context, { ...core, i18n, inbox });
   const admission = createAdmission(context, { ...core, pendingLeaves, membership });
   const radar = createRadarService(context);
 
@@ -87,6 +87,7 @@ export function createServices(adapters: Adapters): Services {
       arrivals.start(),
       pendingLeaves.start(),
       notifications.start(),
+      personalData.start(),
       startCrewSync(context, { ...core, notifications }),
       startProbing(context, connection, probeServer),
       radar.start(),
@@ -100,7 +101,7 @@ export function createServices(adapters: Adapters): Services {
 
   async function loadAndStart(): Promise<void> {
     try {
-      await Promise.all([deviceMonitor.refresh(), personalData.load()]);
+      await Promise.all([deviceMonitor.load(), personalData.load()]);
       const stopSaving = await session.load();
       if (isStopped) stopSaving();
       else stopAll = combineSubscriptions([startAll(), stopSaving]);

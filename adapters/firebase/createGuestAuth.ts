@@ -52,6 +52,8 @@ export function createGuestAuth(auth: Auth): GuestAuth {
       withAppErrors(async () => {
         // The SDK keeps the saved account when its start-up reload fails on the network.
         await auth.authStateReady();
+        // A refresh inside a write would delay it past the caller's last check for Pause.
+        await auth.currentUser?.getIdToken();
         return auth.currentUser?.uid ?? signUpOnce();
       }),
     signOut: () => withAppErrors(() => signOut(auth)),

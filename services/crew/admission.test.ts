@@ -118,6 +118,20 @@ describe('joining', () => {
     expect(getSeenMember(alex, sam)).toBeDefined();
   });
 
+  test('a "removed" reply that arrives after a rejoin wipes nothing', async () => {
+    const { clock, alex, sam } = await createCrewScenario();
+    const lateReply = new Promise((resolve) =>
+      clock.setTimer(5000, () => resolve({ status: 'removed', serverTimeMs: clock.getNowMs() })),
+    );
+    jest.spyOn(sam.backend.adapters.callables, 'call').mockReturnValueOnce(lateReply);
+    await alex.services.membership.removeMember(sam.account.uid);
+    await clock.advance(1000);
+    await sam.services.membership.leaveCrew();
+    await joinCrew(sam, alex, 'Sam');
+    await clock.advance(5000);
+    expect(getState(sam, 'session').status).toBe('in-crew');
+  });
+
   test('field case 26: without its key, a phone rejoins as the same member', async () => {
     const { alex, sam } = await createCrewScenario();
     await sam.secureStorage.remove('crewKey');

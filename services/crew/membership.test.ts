@@ -54,6 +54,14 @@ describe('leaving', () => {
     expect(crewIds).toEqual([getState(kofi, 'profile').activeCrewId]);
   });
 
+  test('tells the user when nothing could be saved', async () => {
+    const { sam } = await createCrewScenario();
+    sam.storage.failWrites();
+    sam.secureStorage.failWrites();
+    await sam.services.membership.leaveCrew();
+    expect(getState(sam, 'inbox').toasts[0].text).toMatch(/couldn’t save that you left/);
+  });
+
   test('a key that could not be deleted is deleted at the next launch', async () => {
     const { sam } = await createCrewScenario();
     sam.secureStorage.failWrites(1);

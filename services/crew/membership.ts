@@ -1,17 +1,25 @@
+import type { i18n } from 'i18next';
+
 import { AppError } from '@/lib/appError';
 import type { Member } from '@/lib/model';
 import { getMembership } from '@/stores/profileStore';
 
 import { requireCredentials, type ServiceContext } from '../context';
 import { createDisplayNameCipher } from '../payloads';
-import type { MembershipService } from '../types';
+import type { InboxService, MembershipService } from '../types';
 import type { MembershipCheck } from './membershipCheck';
 import type { Session } from './session';
 
+interface Dependencies {
+  i18n: i18n;
+  inbox: InboxService;
+  membershipCheck: MembershipCheck;
+  session: Session;
+}
+
 export function createMembershipService(
   context: ServiceContext,
-  session: Session,
-  membershipCheck: MembershipCheck,
+  { i18n: { t }, inbox, membershipCheck, session }: Dependencies,
 ): MembershipService {
   const { adapters, stores, callFunction } = context;
 
@@ -26,7 +34,10 @@ export function createMembershipService(
       const profile = stores.profile.getState();
       const membership = getMembership(profile);
       if (!membership) return;
-      await session.wipeCrew({ pendingLeaves: [...profile.pendingLeaves, membership] });
+      const pendingLeaves = [...profile.pendingLeaves, membership];
+      // The screen that could show an error has closed with the crew.
+      if (!(await session.wipeCrew({ pendingLeaves })))
+        inbox.showToast(t('notifications:leaveNotSaved'));
     },
 
     deleteCrew: () =>

@@ -30,13 +30,13 @@ export function createMembershipCheck(
     );
   }
 
-  function wipeEndedCrew(
+  async function wipeEndedCrew(
     membership: Membership,
     reason: 'removed' | 'crew-deleted',
   ): Promise<void> {
     const { pendingLeaves } = stores.profile.getState();
     const isOrganizer = stores.crew.getState().members[membership.uid]?.role === 'organizer';
-    return session.wipeCrew({
+    await session.wipeCrew({
       crewEndReason: reason,
       // An organizer's `leaveCrew` completes a deletion that stopped halfway.
       pendingLeaves: isOrganizer ? [...pendingLeaves, membership] : pendingLeaves,

@@ -20,8 +20,8 @@ export interface Session {
     crew: CrewState,
     profileChanges: Partial<Profile>,
   ): Promise<boolean>;
-  /** Stops everything at once, then deletes the key and the cache. Never rejects. */
-  wipeCrew(profileChanges: Partial<Profile>): Promise<void>;
+  /** Stops everything at once, then deletes the key and the cache. False if a restart would undo it. */
+  wipeCrew(profileChanges: Partial<Profile>): Promise<boolean>;
   saveProfile(): Promise<boolean>;
   saveCrewCache(): Promise<boolean>;
 }
@@ -54,12 +54,14 @@ export function createSession(context: ServiceContext, records: Records): Sessio
     stores.session.setState({ status: credentials ? 'in-crew' : statusWithoutKey });
   }
 
-  async function deleteCrewRecords(): Promise<void> {
+  async function deleteCrewRecords(): Promise<boolean> {
     try {
       await Promise.all([records.crewKey.remove(), records.crewCache.remove()]);
+      return true;
     } catch (error) {
       // The next launch finds the key orphaned, and deletes both.
       context.reportError('delete-crew-records', error);
+      return false;
     }
   }
 
@@ -122,10 +124,11 @@ export function createSession(context: ServiceContext, records: Records): Sessio
       setCredentials(null);
       stores.crew.setState(EMPTY_CREW_STATE);
       stores.inbox.setState({ findRequestUid: null, toasts: [] });
-      await Promise.all([profileAutosave.saveNow(), deleteCrewRecords()]);
+      const saveResults = await Promise.all([profileAutosave.saveNow(), deleteCrewRecords()]);
       await adapters.localNotifications
         .dismissAll()
         .catch((error: unknown) => context.reportError('dismiss-notifications', error));
+      return saveResults.includes(true);
     },
   };
 }

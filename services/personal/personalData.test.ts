@@ -7,6 +7,7 @@ import {
   ORIGIN,
   relaunch,
   waitForErrorCode,
+  setForeground,
 } from '@/tests/support/crewScenario';
 
 const TENT = { ...ORIGIN, label: 'Our tent' };
@@ -55,6 +56,15 @@ describe('saved spots', () => {
     await expect(sam.services.spots.addSpot(TENT)).rejects.toMatchObject({
       code: 'storage-failure',
     });
+    expect(getSpotLabels(sam)).toEqual(['Our tent']);
+  });
+
+  test('those that were unreadable at launch return with the next foreground', async () => {
+    const { sam } = await createSpotScenario();
+    sam.secureStorage.failReads(1);
+    await relaunch(sam);
+    await setForeground(sam, false);
+    await setForeground(sam, true);
     expect(getSpotLabels(sam)).toEqual(['Our tent']);
   });
 

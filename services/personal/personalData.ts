@@ -1,3 +1,4 @@
+import type { Unsubscribe } from '@/adapters';
 import { CREW_KEY_BYTES } from '@/packages/shared';
 import { EMPTY_PERSONAL_STATE, type PersonalState } from '@/stores/personalStore';
 
@@ -14,6 +15,8 @@ export interface PersonalData {
   /** The store changes only once the change is saved. */
   update(getChanges: (state: PersonalState) => Partial<PersonalState>): Promise<void>;
   wipe(): Promise<void>;
+  /** Repeats a failed load whenever the app comes to the foreground. */
+  start(): Unsubscribe;
 }
 
 export function createPersonalData(context: ServiceContext, records: Records): PersonalData {
@@ -45,9 +48,19 @@ export function createPersonalData(context: ServiceContext, records: Records): P
     return newKey;
   }
 
+  function load(): Promise<void> {
+    return enqueue(loadOnce).catch((error: unknown) =>
+      context.reportError('read-personal-data', error),
+    );
+  }
+
   return {
-    load: () =>
-      enqueue(loadOnce).catch((error: unknown) => context.reportError('read-personal-data', error)),
+    load,
+
+    start: () =>
+      stores.device.subscribe((current, previous) => {
+        if (current.isForeground && !previous.isForeground) void load();
+      }),
 
     update: (getChanges) =>
       enqueue(async () => {

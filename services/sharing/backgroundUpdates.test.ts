@@ -3,7 +3,6 @@ import {
   createCrewScenario,
   expectSeenAt,
   getSeenAge,
-  getState,
   ORIGIN,
   recordPositionWrites,
   recordRequests,
@@ -102,6 +101,13 @@ describe('background sharing', () => {
     await services.handleBackgroundFixes([sam.location.createFix()]);
     expect(getRequests()).toEqual([]);
     expect(sam.location.getState().isBackgroundTaskRegistered).toBe(false);
+  });
+
+  test('a permission read that throws in a new process keeps the task', async () => {
+    const { sam } = await createPocketScenario();
+    jest.spyOn(sam.location, 'getPermission').mockRejectedValueOnce(new Error('Unavailable'));
+    await sam.restart().handleBackgroundFixes([sam.location.createFix()]);
+    expect(sam.location.getState().isBackgroundTaskRegistered).toBe(true);
   });
 
   test('field case 24: a key read that throws skips one update', async () => {

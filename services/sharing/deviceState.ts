@@ -13,6 +13,8 @@ const POLL_INTERVAL_MS = 5 * SECOND_MS;
 
 /** Keeps the app state, the permissions and the battery in the device store current. */
 export interface DeviceMonitor extends PermissionService {
+  /** The first read. Rejects in the background, where "not asked" would end the location task. */
+  load(): Promise<void>;
   /** Never rejects: a value that cannot be read keeps its last state. */
   refresh(): Promise<void>;
   start(): Unsubscribe;
@@ -53,6 +55,13 @@ export function createDeviceMonitor(context: ServiceContext): DeviceMonitor {
   }
 
   return {
+    async load() {
+      if (!lifecycle.isForeground()) {
+        deviceStore.setState({ locationPermission: await location.getPermission() });
+      }
+      await refresh();
+    },
+
     refresh,
     requestLocationPermission,
 

@@ -10,6 +10,7 @@ import {
   relaunch,
   setForeground,
   walk,
+  getPointEast,
 } from '@/tests/support/crewScenario';
 
 describe('pause', () => {
@@ -100,6 +101,17 @@ describe('resume', () => {
     await sam.services.sharing.resumeSharing();
     await walk(sam, 30, 12);
     expect(getRequests()).toEqual([]);
+  });
+
+  test('publishes positions on a network whose every reply comes after the timeout', async () => {
+    const { clock, alex, sam } = await createCrewScenario();
+    await sam.services.sharing.pauseSharing();
+    await clock.advance(0);
+    sam.link.setMode('delayed', 11_000);
+    sam.location.setState({ position: getPointEast(100) });
+    await sam.services.sharing.resumeSharing();
+    await clock.advance(MINUTE_MS);
+    expectSeenAt(alex, sam, getPointEast(100));
   });
 
   test('is not undone by a Pause request that lands late', async () => {

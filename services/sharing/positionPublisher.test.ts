@@ -149,6 +149,23 @@ describe('age labels', () => {
     expect(getSeenAge(alex, sam)).toEqual({ tone: 'amber', unit: 'minute', count: 12 });
   });
 
+  test('a fix from a fast, unsynced clock is dated no later than its write', async () => {
+    const { clock, alex, sam } = await createCrewScenario();
+    sam.clock.setSkewMs(90 * MINUTE_MS);
+    await walk(sam, 1, 50);
+    expect(getSeenPosition(alex, sam).fixAtMs).toBeLessThanOrEqual(clock.getNowMs());
+  });
+
+  test("a viewer whose slow clock cannot sync takes the time from its friends' writes", async () => {
+    const { clock, alex, sam } = await createCrewScenario();
+    sam.services.stop();
+    await clock.advance(12 * MINUTE_MS);
+    jest.spyOn(alex.backend.adapters.callables, 'call').mockReturnValue(new Promise(() => {}));
+    alex.clock.setSkewMs(-60 * MINUTE_MS);
+    await clock.advance(20_000);
+    expect(getSeenAge(alex, sam).count).toBe(12);
+  });
+
   test('a viewer whose clock is fast never reads a fresher age', async () => {
     const { alex, sam } = await createCrewScenario();
     alex.clock.setSkewMs(12 * MINUTE_MS);

@@ -107,7 +107,7 @@ export function createPositionPublisher(
     },
 
     onFailure(error) {
-      if (!stores.device.getState().ownFix) return;
+      if (!isCollecting(context)) return;
       recoveryCountAtFailure = stores.connection.getState().recoveryCount;
       setFailed(true);
       // The server may hold `paused` from a write that this phone has no record of.
@@ -119,8 +119,6 @@ export function createPositionPublisher(
 
   function handleFixChange(fix: Fix | null): void {
     recentFixes = fix ? [...recentFixes, fix].slice(-RECENT_FIX_COUNT) : [];
-    // With the fix discarded, as on Pause, nothing is waiting to be delivered.
-    if (!fix) setFailed(false);
   }
 
   function publishInForeground(): Unsubscribe {
@@ -143,6 +141,10 @@ export function createPositionPublisher(
         sender.start(),
         stores.device.subscribe((current, previous) => {
           if (current.ownFix !== previous.ownFix) handleFixChange(current.ownFix);
+        }),
+        stores.collection.subscribe(() => {
+          // Once collection stops, as on Pause, nothing is waiting to be delivered.
+          if (!isCollecting(context)) setFailed(false);
         }),
         runWhile(
           [stores.collection],

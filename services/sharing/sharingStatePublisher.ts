@@ -11,6 +11,8 @@ export function createSharingStatePublisher(
   createSender: CreateSender,
 ): Sender {
   const { adapters, stores } = context;
+  /** Consecutive attempts to send one state. On a slow network, only late replies acknowledge it. */
+  let currentRun: { state: SharingState } | null = null;
 
   function getSharingState(): SharingState {
     if (isSharingPaused(context)) return 'paused';
@@ -25,10 +27,11 @@ export function createSharingStatePublisher(
       stores.profile.getState().sharingRevision + 1,
       Math.floor(context.getCorrectedNowMs()),
     );
+    if (currentRun?.state !== state) currentRun = { state };
+    const run = currentRun;
     stores.profile.setState({ sharingRevision: revision, acknowledgedSharingState: null });
     await adapters.crewWriter.writeSharingState(credentials, state, revision);
-    const isLatestAttempt = stores.profile.getState().sharingRevision === revision;
-    if (isLatestAttempt && context.getCredentials() === credentials) {
+    if (currentRun === run && context.getCredentials() === credentials) {
       stores.profile.setState({ acknowledgedSharingState: state });
     }
   }

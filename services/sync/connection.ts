@@ -41,7 +41,12 @@ export function createConnection(network: NetworkMonitor, stores: Stores): Conne
   return {
     trackRequest() {
       const requestIndex = ++startedRequestCount;
-      return (hasReply) => recordOutcome(requestIndex, hasReply);
+      const wasRadioOff = !stores.connection.getState().isRadioConnected;
+      return (hasReply) => {
+        // iOS reports no change that happens while the app is in the background.
+        if (hasReply && wasRadioOff) stores.connection.setState({ isRadioConnected: true });
+        recordOutcome(requestIndex, hasReply);
+      };
     },
 
     setPositionFailing(isFailing) {

@@ -1,4 +1,5 @@
 import { createFakeServer } from '@/dev/fakes/backend/createFakeServer';
+import { AppError } from '@/lib/appError';
 import {
   createCrewScenario,
   expectSeenAt,
@@ -49,6 +50,37 @@ describe('crew sync', () => {
     phone.link.setMode('online');
     await server.clock.advance(2000);
     expect(getState(phone, 'connection').isOffline).toBe(false);
+  });
+
+  test('sharing restarts on foreground when the radio came back without an event', async () => {
+    const { alex, sam } = await createCrewScenario({ foreground: 'granted' });
+    sam.setOnline(false);
+    await setForeground(sam, false);
+    sam.link.setMode('online');
+    await setForeground(sam, true);
+    await walk(sam, 2, 50);
+    expectSeenAt(alex, sam, sam.location.getState().position);
+  });
+
+  test('a server fault in one kind of write does not restart the listeners', async () => {
+    const { clock, alex, sam } = await createCrewScenario();
+    const { crewWriter, crewListeners } = sam.backend.adapters;
+    jest.spyOn(crewWriter, 'writeArrival').mockRejectedValue(new AppError('unknown'));
+    const disconnectSpy = jest.spyOn(crewListeners, 'disconnect');
+    sam.services.arrivals.recordArrival(alex.account.uid);
+    await clock.advance(60_000);
+    expect(disconnectSpy).not.toHaveBeenCalled();
+  });
+
+  test('an undelivered position stops counting as offline once collection stops', async () => {
+    const { clock, sam } = await createCrewScenario({ foreground: 'granted' });
+    sam.link.setMode('failing');
+    await walk(sam, 1, 50);
+    sam.location.setState({ areServicesEnabled: false });
+    await clock.advance(5000);
+    sam.link.setMode('online');
+    await clock.advance(5000);
+    expect(getState(sam, 'connection').isOffline).toBe(false);
   });
 
   test('a phone whose writes succeed sends no probes', async () => {

@@ -10,7 +10,7 @@ const MAX_SILENCE_MS = 30 * SECOND_MS;
 
 /**
  * In the foreground, calls `probe` at once, shortly after any failed request, and after 30 s
- * without a reply. The first reply also syncs the clock.
+ * without a reply, even if the radio is reported to be off. The first reply also syncs the clock.
  */
 export function startProbing(
   { adapters, stores }: ServiceContext,
@@ -22,6 +22,11 @@ export function startProbing(
     let needsReply = true;
     let cancelTimer: Unsubscribe | undefined;
 
+    function getProbeDelayMs(hasReply: boolean): number {
+      const shouldRetry = !hasReply && stores.connection.getState().isRadioConnected;
+      return shouldRetry ? RETRY_DELAY_MS : MAX_SILENCE_MS;
+    }
+
     function scheduleProbe(delayMs: number): void {
       cancelTimer?.();
       cancelTimer = adapters.clock.setTimer(delayMs, () => void sendProbe());
@@ -30,12 +35,15 @@ export function startProbing(
     async function sendProbe(): Promise<void> {
       const hasReply = await probe();
       if (hasReply) needsReply = false;
-      if (isActive) scheduleProbe(hasReply ? MAX_SILENCE_MS : RETRY_DELAY_MS);
+      if (isActive) scheduleProbe(getProbeDelayMs(hasReply));
     }
 
     const unsubscribe = combineSubscriptions([
       connection.subscribeToOutcomes((hasReply) => {
-        if (!needsReply) scheduleProbe(hasReply ? MAX_SILENCE_MS : RETRY_DELAY_MS);
+        if (!needsReply) scheduleProbe(getProbeDelayMs(hasReply));
+      }),
+      stores.connection.subscribe((current, previous) => {
+        if (current.isRadioConnected && !previous.isRadioConnected) void sendProbe();
       }),
       stores.time.subscribe((current, previous) => {
         // The clock was set back: without a new offset, friends would ignore each fix as an old one.
@@ -53,9 +61,5 @@ export function startProbing(
     };
   }
 
-  return runWhile(
-    [stores.device, stores.connection],
-    () => stores.device.getState().isForeground && stores.connection.getState().isRadioConnected,
-    probeUntilStopped,
-  );
+  return runWhile([stores.device], () => stores.device.getState().isForeground, probeUntilStopped);
 }

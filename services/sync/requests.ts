@@ -28,7 +28,7 @@ export interface Requests {
 
 /** True if `error` leaves open whether the request reached the server. */
 export function isTransportFailure(error: unknown): boolean {
-  return error instanceof AppError && (error.code === 'no-connection' || error.code === 'unknown');
+  return error instanceof AppError && error.code === 'no-connection';
 }
 
 export function createRequests(
