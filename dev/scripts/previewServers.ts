@@ -23,7 +23,9 @@ export async function startPreviewDevServer(script: Script, demoLink: string): P
 /** Exports the preview and serves it on a free loopback port. Resolves with its URL. */
 export async function servePreviewExport(script: Script): Promise<string> {
   buildStreetMap();
-  await script.runCommand(['expo', 'export', '--platform', 'web'], { cwd: PREVIEW_DIRECTORY });
+  await script.runCommand(['expo', 'export', '--platform', 'web', '--no-minify'], {
+    cwd: PREVIEW_DIRECTORY,
+  });
 
   const outputDirectory = path.join(PREVIEW_DIRECTORY, 'dist');
   const esbuildContext = await createEsbuildContext({});

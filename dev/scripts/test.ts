@@ -10,9 +10,11 @@ const { values: options } = parseArgs({ options: { 'running-emulators': { type: 
 
 runScript(async (script) => {
   requireExecutable('chromium');
-  if (!options['running-emulators']) await startEmulators(script);
+  const [, previewUrl] = await Promise.all([
+    options['running-emulators'] ? undefined : startEmulators(script),
+    servePreviewExport(script),
+  ]);
 
   await script.runCommand(['jest']);
-  const previewUrl = await servePreviewExport(script);
   await script.runCommand(['playwright', 'test'], { env: { PREVIEW_URL: previewUrl } });
 });
