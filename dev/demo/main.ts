@@ -1,6 +1,6 @@
+import { systemClock } from '@/adapters/device/clock';
 import { createEmulatorBackend } from '@/dev/emulators';
 import { createFakeDevice } from '@/dev/fakes/createFakeDevice';
-import { realTimeClock } from '@/dev/fakes/realTimeClock';
 import { offsetCoordinates } from '@/lib/geo';
 import { parseInvitationLink } from '@/lib/invitationLink';
 import type { Coordinates } from '@/lib/model';
@@ -28,7 +28,7 @@ function computePosition({ center, radiusM }: DemoMember, nowMs: number): Coordi
 
 async function startPhone(member: DemoMember): Promise<Services> {
   const device = createFakeDevice({
-    clock: realTimeClock,
+    clock: systemClock,
     location: { foreground: 'granted', position: null, accuracyM: member.accuracyM },
   });
   device.battery.setState({ percent: member.batteryPercent });

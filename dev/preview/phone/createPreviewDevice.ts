@@ -1,7 +1,7 @@
 import type { DeviceAdapters } from '@/adapters';
+import { systemClock } from '@/adapters/device/clock';
 import { createFakeDevice, type FakeDevice } from '@/dev/fakes/createFakeDevice';
 import { createRadioMedium, type RadioMedium } from '@/dev/fakes/radios/radioMedium';
-import { realTimeClock } from '@/dev/fakes/realTimeClock';
 
 import { applyPhoneState } from './applyPhoneState';
 import type { PhoneState, PhoneStore } from './phoneStore';
@@ -96,7 +96,7 @@ export function createPreviewDevice(store: PhoneStore): {
   adapters: DeviceAdapters;
 } {
   const device = createFakeDevice({
-    clock: realTimeClock,
+    clock: systemClock,
     backingStore: sessionStorage,
     secureBackingStore: sessionStorage,
     radioMedium: createBroadcastMedium(),

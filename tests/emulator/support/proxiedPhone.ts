@@ -1,7 +1,7 @@
 import type { Clock } from '@/adapters';
+import { systemClock } from '@/adapters/device/clock';
 import { createEmulatorBackend, type EmulatorBackend } from '@/dev/emulators';
 import { createFakeDevice, type FakeDevice } from '@/dev/fakes/createFakeDevice';
-import { realTimeClock } from '@/dev/fakes/realTimeClock';
 import { createServices } from '@/services/createServices';
 import type { Services } from '@/services/types';
 
@@ -41,7 +41,7 @@ async function launchProcess(device: FakeDevice, backend: EmulatorBackend): Prom
 }
 
 /** Starts a phone in the foreground, with every permission and no crew. */
-export async function startProxiedPhone(clock: Clock = realTimeClock): Promise<ProxiedPhone> {
+export async function startProxiedPhone(clock: Clock = systemClock): Promise<ProxiedPhone> {
   const link = await startProxiedLink();
   const backendOptions = { appName: generateId(), ports: link.ports };
   const device = createFakeDevice({
