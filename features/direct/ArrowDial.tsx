@@ -37,16 +37,22 @@ export function ArrowDial({
   const { t } = useTranslation('direct');
   const { colors } = useTheme();
   const hasCompass = useAppStore('heading', ({ headingDeg }) => headingDeg !== null);
-  const heading = useHeadingRotation();
-  const bearing = useBearingRotation(bearingDeg);
+  const headingRotationDeg = useHeadingRotation();
+  const bearingRotationDeg = useBearingRotation(bearingDeg);
 
-  const roseStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${-heading.get()}deg` }] }));
-  const uprightStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${heading.get()}deg` }] }));
+  const roseStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${-headingRotationDeg.get()}deg` }],
+  }));
+  const uprightStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${headingRotationDeg.get()}deg` }],
+  }));
   const arrowStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${bearing.get() - heading.get()}deg` }],
+    transform: [{ rotate: `${bearingRotationDeg.get() - headingRotationDeg.get()}deg` }],
   }));
   const haloStyle = useAnimatedStyle(() => {
-    const cosine = Math.cos(((bearing.get() - heading.get()) * Math.PI) / 180);
+    const cosine = Math.cos(
+      ((bearingRotationDeg.get() - headingRotationDeg.get()) * Math.PI) / 180,
+    );
     return { opacity: interpolate(cosine, HALO_COSINE_RANGE, [0, 1], 'clamp') };
   });
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { useIsCompactWindow } from '@/features/shared/useIsCompactWindow';
+import { useIsLargeText } from '@/features/shared/useIsLargeText';
 import { spacing } from '@/theme';
 
 import type { DirectTarget } from './directState';
@@ -17,18 +18,21 @@ interface DetailLineProps {
 export function DetailLine({ text, target }: DetailLineProps): ReactElement {
   const { t } = useTranslation('direct');
   const variant = useIsCompactWindow() ? 'subline' : 'body';
+  const isLargeText = useIsLargeText();
   const summary = target.kind === 'member' ? target.summary : null;
 
   return (
-    <View style={styles.line}>
+    <View style={!isLargeText && styles.line}>
       <Text variant={variant} tone="secondary" align="center" isTabular>
         {text}
       </Text>
       {summary && (
         <>
-          <Text aria-hidden variant={variant} tone="secondary">
-            ·
-          </Text>
+          {!isLargeText && (
+            <Text aria-hidden variant={variant} tone="secondary">
+              ·
+            </Text>
+          )}
           <Text variant={variant} tone={summary.textTone} align="center" isTabular>
             {summary.tone === 'stale' ? summary.lastSeen : t('seen', { age: summary.lastSeen })}
           </Text>

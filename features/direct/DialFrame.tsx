@@ -1,7 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
+import { useIsLargeText } from '@/features/shared/useIsLargeText';
+
 const MIN_DIAMETER = 116;
+/** Large text makes the screen scroll at any diameter, so the dial gives up less. */
+const LARGE_TEXT_MIN_DIAMETER = 220;
 const MAX_DIAMETER = 320;
 
 interface DialFrameProps {
@@ -12,14 +16,15 @@ interface DialFrameProps {
 
 /** A centred square that takes the height which the rest of the screen leaves. */
 export function DialFrame({ label, children }: DialFrameProps): ReactElement {
-  const [diameter, setDiameter] = useState(MIN_DIAMETER);
+  const minDiameter = useIsLargeText() ? LARGE_TEXT_MIN_DIAMETER : MIN_DIAMETER;
+  const [diameter, setDiameter] = useState(minDiameter);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     setDiameter(Math.floor(Math.min(layout.width, layout.height, MAX_DIAMETER)));
   }
 
   return (
-    <View onLayout={handleLayout} style={styles.frame}>
+    <View onLayout={handleLayout} style={[styles.frame, { minHeight: minDiameter }]}>
       <View
         accessible={label !== undefined}
         role="img"
@@ -36,7 +41,6 @@ export function DialFrame({ label, children }: DialFrameProps): ReactElement {
 const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
-    minHeight: MIN_DIAMETER,
     maxHeight: MAX_DIAMETER,
     alignItems: 'center',
     justifyContent: 'center',

@@ -26,11 +26,11 @@ export function DirectFooter({ target, state }: DirectFooterProps): ReactElement
   const router = useRouter();
   const goBack = useGoBack();
   const isCompact = useIsCompactWindow();
-  const hasArrived = useRef(false);
+  const hasArrivedRef = useRef(false);
 
   function handleArrival(): void {
-    if (hasArrived.current) return;
-    hasArrived.current = true;
+    if (hasArrivedRef.current) return;
+    hasArrivedRef.current = true;
     // A saved spot is private, so the crew learns of no arrival there.
     if (target.kind !== 'spot') {
       arrivals.recordArrival(target.kind === 'member' ? target.uid : MEETING_TARGET);

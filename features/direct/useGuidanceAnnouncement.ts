@@ -20,15 +20,15 @@ export function useGuidanceAnnouncement(
   message: string,
   { sector, distanceM }: AnnouncedGuidance,
 ): void {
-  const announced = useRef<AnnouncedGuidance | null>(null);
+  const announcedRef = useRef<AnnouncedGuidance | null>(null);
 
   const announceIfChanged = useEffectEvent(() => {
-    const previous = announced.current;
+    const previous = announcedRef.current;
     const isUnchanged =
       previous?.sector === sector &&
       Math.abs(distanceM - previous.distanceM) < previous.distanceM * DISTANCE_CHANGE_RATIO;
     if (isUnchanged) return;
-    announced.current = { sector, distanceM };
+    announcedRef.current = { sector, distanceM };
     AccessibilityInfo.announceForAccessibility(message);
   });
 

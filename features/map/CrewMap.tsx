@@ -8,7 +8,7 @@ import type { BaseMapHandle } from '@/adapters';
 import { IconButton } from '@/components/ui';
 import { useNativeViews } from '@/contexts/NativeViewsContext';
 import { useAppStore, useServices } from '@/contexts/ServicesContext';
-import { sizes, spacing, useTheme } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 import type { MapViewport } from './layout/cameraFit';
 import type { OpenOverlay } from './mapOverlay';
@@ -16,6 +16,9 @@ import { MarkerLayer } from './markers/MarkerLayer';
 import { ScaleBar } from './ScaleBar';
 import { useAccuracyRings } from './useAccuracyRings';
 import { useMapCamera } from './useMapCamera';
+
+/** While the scale bar shows, the map provider's attribution moves up by this much. */
+const SCALE_ROW_HEIGHT = 28;
 
 interface CrewMapProps {
   viewport: MapViewport;
@@ -56,7 +59,7 @@ export function CrewMap({ viewport, openOverlay }: CrewMapProps): ReactElement {
         ref={mapRef}
         initialCamera={initialCamera}
         colorScheme={scheme}
-        bottomInset={viewport.bottomInset}
+        bottomInset={viewport.bottomInset + (isGridVisible ? SCALE_ROW_HEIGHT : 0)}
         rings={rings}
         onCameraIdle={handleCameraIdle}
         onGridChange={setIsGridVisible}
@@ -65,7 +68,12 @@ export function CrewMap({ viewport, openOverlay }: CrewMapProps): ReactElement {
           openOverlay({ kind: 'long-press', coordinates });
         }}
       >
-        <MarkerLayer camera={camera} viewport={viewport} onClusterPress={openCluster} />
+        <MarkerLayer
+          camera={camera}
+          viewport={viewport}
+
+          onClusterPress={openCluster}
+        />
       </BaseMap>
       {isGridVisible && (
         <View style={[styles.scale, { bottom: viewport.bottomInset + spacing.md }]}>
@@ -93,11 +101,6 @@ export function CrewMap({ viewport, openOverlay }: CrewMapProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The bottom-left corner belongs to the map provider's attribution.
-  scale: {
-    position: 'absolute',
-    right: 2 * spacing.lg + sizes.touchTarget,
-    pointerEvents: 'none',
-  },
+  scale: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
   controls: { position: 'absolute', right: spacing.lg, gap: spacing.sm },
 });

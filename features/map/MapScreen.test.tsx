@@ -14,9 +14,10 @@ import {
   SAMPLE_NOW_MS,
   SOLO_CREW,
 } from '@/dev/fixtures/sampleCrew';
+import { estimatePinSize } from '@/features/shared/MeetingPointPin';
 import { MemberAvatar } from '@/features/shared/MemberAvatar';
-import { computeDistanceM } from '@/lib/geo';
-import { projectToWorld } from '@/lib/mapProjection';
+import { computeDistanceM, offsetCoordinates } from '@/lib/geo';
+import { projectToWorld, type ViewportSize } from '@/lib/mapProjection';
 import { MINUTE_MS, SECOND_MS } from '@/packages/shared';
 import type { CrewState } from '@/stores/crewStore';
 import { renderFixture, testFixtures } from '@/tests/support/renderFixture';
@@ -28,6 +29,8 @@ import { MapScreen } from './MapScreen';
 jest.mock('@/features/shared/MemberAvatar', () => ({
   MemberAvatar: jest.fn(jest.requireActual('@/features/shared/MemberAvatar').MemberAvatar),
 }));
+
+const SMALL_PHONE_SIZE = { width: 320, height: 568 };
 
 function getFixture(name: string) {
   return fixtures.find((fixture) => fixture.name === name)!;
@@ -49,6 +52,10 @@ async function renderMap(crew: CrewState = SAMPLE_CREW) {
     { views: { ...views, BaseMap } },
   );
   return { stores: phone.services.stores, cameraMoves: views.cameraMoves, BaseMap, onRender };
+}
+
+function resizeScreen(layout: ViewportSize): void {
+  fireEvent(screen.getByTestId('base-map'), 'layout', { nativeEvent: { layout } });
 }
 
 function restCamera(zoom: number, wasGesture: boolean): void {
@@ -86,6 +93,13 @@ describe('markers', () => {
     expect(screen.queryByTestId('member-marker-bo')).toBeNull();
   });
 
+  test('a row states the age once when the arrival is as old as the position', async () => {
+    await renderMap();
+
+    const row = within(screen.getByTestId('member-row-ines'));
+    expect(row.getByText('reached the pin 4 min ago')).toBeOnTheScreen();
+  });
+
   test('a label turns amber after 12 minutes', async () => {
     const { stores } = await renderMap();
 
@@ -117,6 +131,14 @@ describe('markers', () => {
 
     const names = buttons.map((button) => button.props.accessibilityLabel.split(',')[0]);
     expect(names.sort()).toEqual([...STACKED_NAMES, 'Meeting point'].sort());
+  });
+
+  test('eight members at one coordinate share a marker on a small phone', async () => {
+    await renderFixture(getFixture('map-one-coordinate'));
+
+    resizeScreen(SMALL_PHONE_SIZE);
+
+    expect(screen.getByText('8 friends')).toBeOnTheScreen();
   });
 
   test('a crew of 50 at one coordinate shares a marker that lists everyone', async () => {
@@ -167,6 +189,19 @@ describe('camera', () => {
     act(() => stores.crew.setState({ positions: DISTANT_POSITIONS }));
 
     expect(cameraMoves.at(-1)!.zoom).toBeLessThan(zoomBefore);
+  });
+
+  test.each([-2000, 2000])('keeps the label of a pin %d m east on the screen', async (eastM) => {
+    const coordinates = offsetCoordinates(OWN_COORDINATES, eastM, 0);
+    const meetingPoint = { ...SAMPLE_CREW.meetingPoint!, ...coordinates };
+    const { cameraMoves } = await renderMap({ ...SAMPLE_CREW, meetingPoint });
+
+    resizeScreen(SMALL_PHONE_SIZE);
+
+    const { center, zoom } = cameraMoves.at(-1)!;
+    const offsetX = projectToWorld(meetingPoint, zoom).x - projectToWorld(center, zoom).x;
+    const labelExtent = Math.abs(offsetX) + estimatePinSize(meetingPoint.label).width / 2;
+    expect(labelExtent).toBeLessThan(SMALL_PHONE_SIZE.width / 2);
   });
 
   test('stays where the user moved it when a position arrives', async () => {

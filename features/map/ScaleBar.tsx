@@ -7,9 +7,8 @@ import { Text } from '@/components/ui';
 import { formatDistanceLabel } from '@/lib/distanceLabel';
 import { sizes, useTheme } from '@/theme';
 
-import { computeScale } from './layout/mapScale';
+import { computeScale, MAX_SCALE_WIDTH } from './layout/mapScale';
 
-const MAX_WIDTH = 120;
 /** Further out, the projection's scale varies too much across the screen for one bar. */
 const MIN_ZOOM = 5;
 
@@ -18,7 +17,7 @@ export function ScaleBar({ camera }: { camera: MapCamera }): ReactElement | null
   const borderColor = useTheme().colors.textSecondary;
   if (camera.zoom < MIN_ZOOM) return null;
 
-  const { distanceM, width } = computeScale(camera.center.lat, camera.zoom, MAX_WIDTH);
+  const { distanceM, width } = computeScale(camera.center.lat, camera.zoom, MAX_SCALE_WIDTH);
   const distance = formatDistanceLabel(distanceM).replace('.0 ', ' ');
 
   return (

@@ -9,9 +9,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListRow, Text, type IconSource } from '@/components/ui';
+import { joinLabels } from '@/features/shared/memberSummary';
+import { useIsLargeText } from '@/features/shared/useIsLargeText';
+import { useOwnDistanceLabel } from '@/features/shared/useOwnDistanceLabel';
 
 import type { Candidate } from './candidate';
-import { useOwnDistanceLabel } from './useOwnDistanceLabel';
 
 const ICONS: Record<Candidate['kind'], IconSource> = {
   'festival-ground': musicIcon,
@@ -36,6 +38,7 @@ export function CandidateRow({
 }: CandidateSelection & { candidate: Candidate }): ReactElement {
   const { t } = useTranslation('meetingPoint');
   const distanceLabel = useOwnDistanceLabel(candidate.coordinates);
+  const isLargeText = useIsLargeText();
   const isSelected = candidate.id === selectedId;
   const spokenParts = [
     candidate.name,
@@ -47,7 +50,7 @@ export function CandidateRow({
   return (
     <ListRow
       title={candidate.name}
-      subtitle={candidate.detail}
+      subtitle={isLargeText ? joinLabels([candidate.detail, distanceLabel]) : candidate.detail}
       leading={
         <IconTile
           icon={isSelected ? checkIcon : ICONS[candidate.kind]}
@@ -55,9 +58,11 @@ export function CandidateRow({
         />
       }
       trailing={
-        <Text variant="subline" tone="secondary" isTabular>
-          {distanceLabel}
-        </Text>
+        !isLargeText && (
+          <Text variant="subline" tone="secondary" isTabular>
+            {distanceLabel}
+          </Text>
+        )
       }
       hasDivider
       aria-label={spokenParts.filter(Boolean).join(', ')}

@@ -7,13 +7,13 @@ import { useAppStore, useServices } from '@/contexts/ServicesContext';
 import { NameField } from '@/features/shared/NameField';
 import { OfflineNote } from '@/features/shared/OfflineNote';
 import { useAsyncAction } from '@/features/shared/useAsyncAction';
+import { useOwnDistanceLabel } from '@/features/shared/useOwnDistanceLabel';
 import type { Coordinates } from '@/lib/model';
 import { MAX_LABEL_GRAPHEMES } from '@/packages/shared';
 import { spacing } from '@/theme';
 
 import type { LabelForm } from './labelForm';
 import { PanelBody, PanelFooter } from './Panel';
-import { useOwnDistanceLabel } from './useOwnDistanceLabel';
 
 interface ConfirmPanelProps {
   coordinates: Coordinates;

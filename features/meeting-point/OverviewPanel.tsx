@@ -8,6 +8,7 @@ import { Button, Text } from '@/components/ui';
 import { useAppStore } from '@/contexts/ServicesContext';
 import { formatElapsedTime, joinLabels } from '@/features/shared/memberSummary';
 import { OfflineNote } from '@/features/shared/OfflineNote';
+import { useOwnDistanceLabel } from '@/features/shared/useOwnDistanceLabel';
 import { useIsOrganizer } from '@/features/shared/useOwnMember';
 import type { MeetingPoint } from '@/lib/model';
 import { spacing } from '@/theme';
@@ -15,7 +16,6 @@ import { spacing } from '@/theme';
 import { ArrivalList } from './ArrivalList';
 import { OrganizerControls } from './OrganizerControls';
 import { PanelBody, PanelFooter } from './Panel';
-import { useOwnDistanceLabel } from './useOwnDistanceLabel';
 
 interface OverviewPanelProps {
   meetingPoint: MeetingPoint;

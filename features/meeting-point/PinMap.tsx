@@ -41,22 +41,22 @@ export function PinMap({ pin, isAdjusting, onAdjust, onLongPress }: PinMapProps)
   const [initialCamera] = useState(() => getInitialCamera(pin, stores));
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<BaseMapHandle>(null);
-  const restingCamera = useRef(initialCamera);
+  const restingCameraRef = useRef(initialCamera);
   const { lat, lon } = pin ?? {};
 
   // `isAdjusting` is a dependency because the map may have been dragged off an unchanged pin.
   useEffect(() => {
     if (lat === undefined || lon === undefined) return;
-    const { center, zoom } = restingCamera.current;
+    const { center, zoom } = restingCameraRef.current;
     if (center.lat === lat && center.lon === lon) return;
-    restingCamera.current = { center: { lat, lon }, zoom: Math.max(zoom, VENUE_ZOOM) };
-    mapRef.current?.moveCamera(restingCamera.current, isMotionReduced ? 0 : durationsMs.slow);
+    restingCameraRef.current = { center: { lat, lon }, zoom: Math.max(zoom, VENUE_ZOOM) };
+    mapRef.current?.moveCamera(restingCameraRef.current, isMotionReduced ? 0 : durationsMs.slow);
   }, [lat, lon, isAdjusting, isMotionReduced]);
 
   function handleCameraIdle(camera: MapCamera, wasGesture: boolean): void {
     if (!wasGesture) return;
     const center = { lat: camera.center.lat, lon: wrapLongitude(camera.center.lon) };
-    restingCamera.current = { center, zoom: camera.zoom };
+    restingCameraRef.current = { center, zoom: camera.zoom };
     if (isAdjusting) onAdjust(center);
   }
 

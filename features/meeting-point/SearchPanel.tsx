@@ -8,6 +8,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button, IconButton, SearchField, Text } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useIsCompactWindow } from '@/features/shared/useIsCompactWindow';
+import { useIsLargeText } from '@/features/shared/useIsLargeText';
 import type { Coordinates } from '@/lib/model';
 import { spacing } from '@/theme';
 
@@ -44,7 +45,9 @@ export function SearchPanel({
   const { state, retrySearch } = usePlaceSearch(input);
   const candidates = listCandidates(state, t);
   const isCompact = useIsCompactWindow();
-  const isTitleVisible = !isExpanded && !(isCompact && selection);
+  const isLargeText = useIsLargeText();
+  const isListCrowded = selection !== null && (isCompact || isLargeText);
+  const isTitleVisible = !isExpanded && !isListCrowded;
   const searchedText = 'text' in state ? state.text : null;
 
   function selectCandidate(candidate: Candidate): void {

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Text, useAnnouncement } from '@/components/ui';
 import { useAppStore, useServices } from '@/contexts/ServicesContext';
 import { useAsyncAction } from '@/features/shared/useAsyncAction';
+import { useIsLargeText } from '@/features/shared/useIsLargeText';
 import type { PrecisionFailure, RadarState } from '@/stores/radarStore';
 import { spacing } from '@/theme';
 
@@ -27,6 +28,7 @@ export function PrecisionNote({ onStart }: { onStart(): void }): ReactElement | 
   const { appInfo, systemSettings } = useServices().device;
   const noteKey = useAppStore('radar', selectNoteKey);
   const isIdle = useAppStore('radar', ({ precision }) => precision.status === 'idle');
+  const isLargeText = useIsLargeText();
   const settings = useAsyncAction(() => systemSettings.openAppSettings());
   const note = noteKey && t(`precision.${noteKey}`, { platform: appInfo.platform });
   useAnnouncement(note);
@@ -48,7 +50,8 @@ export function PrecisionNote({ onStart }: { onStart(): void }): ReactElement | 
   const retryButton = (
     <Button label={t('common:tryAgain')} variant="filled" isSmall onPress={onStart} />
   );
-  const hasInlineRetry = RETRYABLE_NOTES.includes(noteKey);
+  const isRetryable = RETRYABLE_NOTES.includes(noteKey);
+  const hasInlineRetry = isRetryable && !isLargeText;
   return (
     <>
       <View style={styles.note}>
@@ -62,6 +65,7 @@ export function PrecisionNote({ onStart }: { onStart(): void }): ReactElement | 
         </Text>
         {hasInlineRetry && retryButton}
       </View>
+      {isRetryable && isLargeText && retryButton}
       {noteKey === 'permission-denied' && (
         <View style={styles.actions}>
           <Button

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
+import { useIsCompactWindow } from '@/features/shared/useIsCompactWindow';
 import { radii, sizes, useTheme } from '@/theme';
 
 /** Innermost first, as fractions of the dial's size. */
@@ -18,7 +19,7 @@ const PULSE_DURATION_MS = 2400;
 const CONTENT_SIZE_RATIO = 0.3;
 
 export function useDialSizes(): { dialSize: number; contentSize: number } {
-  const isCompact = useWindowDimensions().height < sizes.compactWindowHeight;
+  const isCompact = useIsCompactWindow();
   const dialSize = isCompact ? sizes.radarDialCompact : sizes.radarDial;
   return { dialSize, contentSize: Math.round(dialSize * CONTENT_SIZE_RATIO) };
 }

@@ -18,18 +18,18 @@ export function RadarScreen(): ReactElement {
   const { device, radar, stores } = useServices();
   const routeTargetUid = useRouteTargetUid();
   // Restores the member chosen from the list after a screen such as Light has covered this one.
-  const lastChoice = useRef({ routeTargetUid, targetUid: routeTargetUid });
+  const lastChoiceRef = useRef({ routeTargetUid, targetUid: routeTargetUid });
 
   useFocusEffect(
     useCallback(() => {
-      const isSameRoute = lastChoice.current.routeTargetUid === routeTargetUid;
+      const isSameRoute = lastChoiceRef.current.routeTargetUid === routeTargetUid;
       const closeRadar = radar.openRadar(
-        isSameRoute ? lastChoice.current.targetUid : routeTargetUid,
+        isSameRoute ? lastChoiceRef.current.targetUid : routeTargetUid,
       );
       // A locked screen would stop the radios.
       const allowSleep = device.display.keepAwake();
       return () => {
-        lastChoice.current = { routeTargetUid, targetUid: stores.radar.getState().targetUid };
+        lastChoiceRef.current = { routeTargetUid, targetUid: stores.radar.getState().targetUid };
         closeRadar();
         allowSleep();
       };

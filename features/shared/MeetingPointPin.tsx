@@ -11,6 +11,8 @@ const PILL_HEIGHT = 36;
 const STEM_HEIGHT = 16;
 const STEM_WIDTH = 3;
 const AVERAGE_CHARACTER_WIDTH = 8;
+/** The length of "Meeting point", which an empty label shows. */
+const DEFAULT_LABEL_LENGTH = 13;
 
 /** The `anchor` of the `MapMarker` that holds the pin. */
 export const PIN_ANCHOR = { x: 0.5, y: 1 };
@@ -18,8 +20,9 @@ export const PIN_ANCHOR = { x: 0.5, y: 1 };
 /** The pin's approximate size in points, for keeping other markers clear of it. */
 export function estimatePinSize(label: string): { width: number; height: number } {
   const chromeWidth = 2 * spacing.md + sizes.iconSmall + spacing.sm;
+  const labelLength = label.length || DEFAULT_LABEL_LENGTH;
   return {
-    width: Math.min(chromeWidth + label.length * AVERAGE_CHARACTER_WIDTH, MAX_WIDTH),
+    width: Math.min(chromeWidth + labelLength * AVERAGE_CHARACTER_WIDTH, MAX_WIDTH),
     height: PILL_HEIGHT + STEM_HEIGHT,
   };
 }

@@ -39,7 +39,8 @@ export interface ActivityLabels {
   status: string | null;
   /** "reached the pin 4 min ago" or "found Sam just now". */
   arrival: string | null;
-  isAtMeetingPoint: boolean;
+  /** True if `arrival` ends with the age that `lastSeen` states. */
+  isLastSeenInArrival: boolean;
   /** "12% battery" or "last seen with 3% battery". */
   lowBattery: string | null;
 }
@@ -111,7 +112,7 @@ export function describeActivity(
     textTone: age?.textTone ?? 'secondary',
     status: status && t(`map:status.${status}`),
     arrival: arrival && formatArrival(arrival, activity, nowMs, t),
-    isAtMeetingPoint: arrival?.target === MEETING_TARGET,
+    isLastSeenInArrival: arrival !== null && formatAge(t, nowMs - arrival.atMs) === lastSeen,
     lowBattery: formatLowBattery(position?.batteryPercent ?? null, tone, t),
   };
 }

@@ -2,11 +2,15 @@ import { compareJoinOrder } from '@/features/shared/memberSummary';
 import type { Coordinates, Spot } from '@/lib/model';
 import type { CrewState } from '@/stores/crewStore';
 
+import { computeVisibleHeight, type MapViewport } from './cameraFit';
 import { clusterMarkers, type LayoutItem } from './markerLayout';
 import { computeMarkerFootprints } from './markerMetrics';
 
-/** More friends than this do not fit on a phone side by side, so neighbours share a marker. */
 const MAX_UNCLUSTERED_FRIEND_COUNT = 12;
+/** The visible area that a marker needs, in square points, with its share of the free space. */
+const AREA_PER_MARKER = 11_000;
+/** The width that the camera buttons take, and the height that the pin and the attribution take. */
+const RESERVED_SIZE = { width: 60, height: 96 };
 const CLUSTER_RADIUS = 80;
 const CLUSTER_HEAD_WIDTH = 72;
 
@@ -38,10 +42,18 @@ function createClusterItem([first, ...others]: [LocatedFriend, ...LocatedFriend[
   };
 }
 
+/** How many markers fit side by side. With more friends than this, neighbours share a marker. */
+function computeMarkerCapacity(viewport: MapViewport): number {
+  const width = viewport.width - RESERVED_SIZE.width;
+  const height = computeVisibleHeight(viewport) - RESERVED_SIZE.height;
+  return Math.min(Math.floor((width * height) / AREA_PER_MARKER), MAX_UNCLUSTERED_FRIEND_COUNT);
+}
+
 /** The markers that may be displaced, in order of priority: friends as they joined, then spots. */
 export function listMapMarkers(
   { members, positions }: Pick<CrewState, 'members' | 'positions'>,
   spots: readonly Spot[],
+  viewport: MapViewport,
   zoom: number,
 ): MapMarkerItem[] {
   const friends = Object.values(members)
@@ -54,7 +66,7 @@ export function listMapMarkers(
     });
 
   const friendItems =
-    friends.length > MAX_UNCLUSTERED_FRIEND_COUNT
+    friends.length > computeMarkerCapacity(viewport)
       ? clusterMarkers(friends, CLUSTER_RADIUS, zoom).map(createClusterItem)
       : friends.map(createMemberItem);
   const spotItems = spots.map((spot): MapMarkerItem => ({

@@ -1,5 +1,6 @@
 import { computeMetersPerPoint } from '@/lib/mapProjection';
 
+export const MAX_SCALE_WIDTH = 120;
 const ROUND_MULTIPLIERS = [5, 2];
 
 /** The longest round distance (1, 2 or 5 times a power of ten) that fits `maxWidth` points. */

@@ -1,20 +1,24 @@
 import type { MapCamera } from '@/adapters';
 import { estimatePinSize } from '@/features/shared/MeetingPointPin';
 import { OWN_DOT_SIZE } from '@/features/shared/OwnMarker';
-import type { Coordinates } from '@/lib/model';
+import type { Coordinates, MeetingPoint } from '@/lib/model';
 import { sizes, spacing } from '@/theme';
 
 import type { MapViewport } from './cameraFit';
+import { MAX_SCALE_WIDTH } from './mapScale';
 import type { Footprint, LayoutItem } from './markerLayout';
 
 /** The bottom-right corner of the visible area that the two camera buttons take. */
 const CONTROLS_WIDTH = spacing.lg + sizes.touchTarget;
 const CONTROLS_HEIGHT = spacing.lg + 2 * sizes.touchTarget + spacing.sm;
+/** The bottom-left corner that the scale bar or the map provider's attribution takes. */
+const LEGEND_WIDTH = spacing.lg + MAX_SCALE_WIDTH;
+const LEGEND_HEIGHT = spacing.sm + spacing.xl;
 
-export function createPinObstacle(coordinates: Coordinates, label: string): LayoutItem {
-  const { width, height } = estimatePinSize(label);
+export function createPinObstacle(meetingPoint: MeetingPoint): LayoutItem {
+  const { width, height } = estimatePinSize(meetingPoint.label);
   const footprint = { left: width / 2, right: width / 2, top: height, bottom: spacing.sm };
-  return { coordinates, footprints: [footprint] };
+  return { coordinates: meetingPoint, footprints: [footprint] };
 }
 
 export function createOwnObstacle(coordinates: Coordinates): LayoutItem {
@@ -36,5 +40,11 @@ export function createVisibleArea({ center }: MapCamera, viewport: MapViewport):
 export function createControlsObstacle({ center }: MapCamera, viewport: MapViewport): LayoutItem {
   const { right, bottom } = computeVisibleFootprint(viewport);
   const footprint = { left: CONTROLS_WIDTH - right, right, top: CONTROLS_HEIGHT - bottom, bottom };
+  return { coordinates: center, footprints: [footprint] };
+}
+
+export function createLegendObstacle({ center }: MapCamera, viewport: MapViewport): LayoutItem {
+  const { left, bottom } = computeVisibleFootprint(viewport);
+  const footprint = { left, right: LEGEND_WIDTH - left, top: LEGEND_HEIGHT - bottom, bottom };
   return { coordinates: center, footprints: [footprint] };
 }

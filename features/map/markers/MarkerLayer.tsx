@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { MapCamera } from '@/adapters';
 import { useAppStore } from '@/contexts/ServicesContext';
@@ -10,6 +9,7 @@ import { listMapMarkers } from '../layout/mapMarkers';
 import { placeMarkers } from '../layout/markerLayout';
 import {
   createControlsObstacle,
+  createLegendObstacle,
   createOwnObstacle,
   createPinObstacle,
   createVisibleArea,
@@ -19,6 +19,9 @@ import { MeetingPointMarker } from './MeetingPointMarker';
 import { MemberMarker } from './MemberMarker';
 import { SpotMarker } from './SpotMarker';
 
+/** A spot that friends displace by more points than this is hidden until a closer zoom. */
+const MAX_SPOT_OFFSET = 100;
+
 interface MarkerLayerProps {
   camera: MapCamera;
   viewport: MapViewport;
@@ -27,7 +30,6 @@ interface MarkerLayerProps {
 
 /** Lays out every marker on each change; a marker is memoized and renders only if it differs. */
 export function MarkerLayer({ camera, viewport, onClusterPress }: MarkerLayerProps): ReactElement {
-  const { t } = useTranslation('map');
   const members = useAppStore('crew', (crew) => crew.members);
   const positions = useAppStore('crew', (crew) => crew.positions);
   const meetingPoint = useAppStore('crew', (crew) => crew.meetingPoint);
@@ -35,11 +37,12 @@ export function MarkerLayer({ camera, viewport, onClusterPress }: MarkerLayerPro
   const ownFix = useAppStore('device', (device) => device.ownFix);
 
   const obstacles = [
-    meetingPoint && createPinObstacle(meetingPoint, meetingPoint.label || t('meetingPoint.name')),
+    meetingPoint && createPinObstacle(meetingPoint),
     ownFix && createOwnObstacle(ownFix),
     createControlsObstacle(camera, viewport),
+    createLegendObstacle(camera, viewport),
   ].filter((obstacle) => obstacle !== null);
-  const items = listMapMarkers({ members, positions }, spots, camera.zoom);
+  const items = listMapMarkers({ members, positions }, spots, viewport, camera.zoom);
   const markers = placeMarkers(items, obstacles, createVisibleArea(camera, viewport), camera.zoom);
 
   // A later marker draws on top, so reversing puts the leader lines under the markers they pass.
@@ -59,6 +62,7 @@ export function MarkerLayer({ camera, viewport, onClusterPress }: MarkerLayerPro
               />
             );
           case 'spot':
+            if (Math.hypot(placement.offsetX, placement.offsetY) > MAX_SPOT_OFFSET) return null;
             return <SpotMarker key={item.spot.id} spot={item.spot} {...placement} />;
         }
       })}

@@ -8,9 +8,8 @@ import { View } from 'react-native';
 import { IconTile, ListRow, Sheet } from '@/components/ui';
 import { useAppStore } from '@/contexts/ServicesContext';
 import { useMeetingPointDraft } from '@/features/shared/MeetingPointDraftContext';
+import { useOwnDistanceLabel } from '@/features/shared/useOwnDistanceLabel';
 import { useIsOrganizer } from '@/features/shared/useOwnMember';
-import { formatDistanceLabel } from '@/lib/distanceLabel';
-import { computeDistanceM } from '@/lib/geo';
 import type { Coordinates } from '@/lib/model';
 import { MAX_SPOTS } from '@/stores/personalStore';
 
@@ -30,10 +29,7 @@ export function LongPressSheet({
   const isOrganizer = useIsOrganizer();
   const isOffline = useAppStore('connection', (connection) => connection.isOffline);
   const canSaveSpot = useAppStore('personal', ({ spots }) => spots.length < MAX_SPOTS);
-  const distance = useAppStore(
-    'device',
-    ({ ownFix }) => ownFix && formatDistanceLabel(computeDistanceM(ownFix, coordinates)),
-  );
+  const distance = useOwnDistanceLabel(coordinates);
 
   function draftMeetingPoint(): void {
     setDraft(coordinates);

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Button, ErrorBanner, IconTile, Sheet, Text } from '@/components/ui';
 import { useAppStore, useServices } from '@/contexts/ServicesContext';
 import { useAsyncAction } from '@/features/shared/useAsyncAction';
+import { useIsLargeText } from '@/features/shared/useIsLargeText';
 import { sizes, spacing, useTheme } from '@/theme';
 
 import { SharingTimerOptions } from './SharingTimerOptions';
@@ -25,6 +26,7 @@ function PermissionStep({ step, requestPermission }: PermissionStepProps): React
   const { t } = useTranslation('map');
   const status = useSetupPermissions()[step];
   const borderBottomColor = useTheme().colors.divider;
+  const isLargeText = useIsLargeText();
   const request = useAsyncAction(requestPermission);
   const title = t(`setup.${step}.title`);
   const isGranted = status === 'granted';
@@ -33,10 +35,12 @@ function PermissionStep({ step, requestPermission }: PermissionStepProps): React
   return (
     <View style={[styles.step, { borderBottomColor }]}>
       <View style={styles.stepHeader}>
-        <IconTile
-          icon={isGranted ? checkIcon : STEP_ICONS[step]}
-          tint={isGranted ? 'accentSoft' : 'neutral'}
-        />
+        {!isLargeText && (
+          <IconTile
+            icon={isGranted ? checkIcon : STEP_ICONS[step]}
+            tint={isGranted ? 'accentSoft' : 'neutral'}
+          />
+        )}
         <Text variant="bodyStrong" style={styles.title}>
           {title}
         </Text>

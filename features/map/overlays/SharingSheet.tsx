@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, ErrorBanner, Sheet, Text } from '@/components/ui';
 import { useAppStore, useServices } from '@/contexts/ServicesContext';
+import { isPublishingPosition } from '@/features/shared/sharingMode';
 import { useAsyncAction } from '@/features/shared/useAsyncAction';
+import { useSharingMode } from '@/features/shared/useSharingMode';
 import { spacing } from '@/theme';
 
-import { isPublishingPosition } from '../top/sharingMode';
-import { useSharingMode } from '../top/useSharingMode';
 import { SharingTimerOptions } from './SharingTimerOptions';
 
 export function SharingSheet({ onClose }: { onClose(): void }): ReactElement {

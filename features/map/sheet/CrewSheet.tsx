@@ -1,11 +1,10 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
 
 import { SheetBackground, SheetHandle, Touchable } from '@/components/ui';
+import { useHardwareBack } from '@/features/shared/useHardwareBack';
 import { durationsMs, spacing } from '@/theme';
 
 import type { OpenOverlay } from '../mapOverlay';
@@ -32,16 +31,7 @@ export function CrewSheet({
   const [isExpanded, setIsExpanded] = useState(false);
   const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || !isExpanded) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        sheetRef.current?.collapse();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isExpanded]),
-  );
+  useHardwareBack(isExpanded, () => sheetRef.current?.collapse());
 
   function handleSnap(snapIndex: number): void {
     setIsExpanded(snapIndex > 0);

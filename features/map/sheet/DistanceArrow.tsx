@@ -1,14 +1,18 @@
+import crosshairIcon from '@iconify-icons/uil/crosshair';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { BrandArrow, Text } from '@/components/ui';
+import { BrandArrow, Icon, Text } from '@/components/ui';
+import { useIsNarrowLayout } from '@/features/shared/useIsNarrowLayout';
 import { formatDistanceLabel } from '@/lib/distanceLabel';
 import { sizes, spacing, useTheme } from '@/theme';
 
 import { useCompass } from '../CompassContext';
 import type { TargetVector } from '../useGuidance';
-import { useIsNarrowLayout } from '../useIsNarrowLayout';
+
+/** Nearer than this, a bearing is GPS noise. */
+const MIN_ARROW_DISTANCE_M = 5;
 
 /** A distance, and an arrow that follows the heading on the UI thread. */
 export function DistanceArrow({ distanceM, bearingDeg }: TargetVector): ReactElement {
@@ -24,9 +28,13 @@ export function DistanceArrow({ distanceM, bearingDeg }: TargetVector): ReactEle
       <Text variant="bar" isTabular>
         {formatDistanceLabel(distanceM)}
       </Text>
-      <Animated.View style={rotationStyle}>
-        <BrandArrow size={sizes.icon} color={colors.text} />
-      </Animated.View>
+      {distanceM < MIN_ARROW_DISTANCE_M ? (
+        <Icon icon={crosshairIcon} />
+      ) : (
+        <Animated.View style={rotationStyle}>
+          <BrandArrow size={sizes.icon} color={colors.text} />
+        </Animated.View>
+      )}
     </View>
   );
 }

@@ -9,11 +9,11 @@ import { Card, IconTile, ListRow } from '@/components/ui';
 import { useAppStore } from '@/contexts/ServicesContext';
 import { joinLabels } from '@/features/shared/memberSummary';
 import { useArrivedUids } from '@/features/shared/useArrivedUids';
+import { useIsNarrowLayout } from '@/features/shared/useIsNarrowLayout';
 import { useIsOrganizer } from '@/features/shared/useOwnMember';
 import type { MeetingPoint } from '@/lib/model';
 import { spacing } from '@/theme';
 
-import { useIsNarrowLayout } from '../useIsNarrowLayout';
 import { useMeetingPointGuidance } from '../useMeetingPointGuidance';
 import { DistanceArrow } from './DistanceArrow';
 
@@ -43,6 +43,7 @@ export function MeetingPointCard(): ReactElement | null {
   const { t } = useTranslation('map');
   const meetingPoint = useAppStore('crew', (crew) => crew.meetingPoint);
   const isOrganizer = useIsOrganizer();
+  const isNarrow = useIsNarrowLayout();
   if (!meetingPoint && !isOrganizer) return null;
 
   return (
@@ -51,7 +52,7 @@ export function MeetingPointCard(): ReactElement | null {
         <MeetingPointRow meetingPoint={meetingPoint} />
       ) : (
         <ListRow
-          leading={<IconTile icon={mapMarkerPlusIcon} tint="accent" />}
+          leading={!isNarrow && <IconTile icon={mapMarkerPlusIcon} tint="accent" />}
           title={t('meetingPoint.set')}
           subtitle={t('meetingPoint.setHint')}
           onPress={() => router.navigate('/meeting-point')}

@@ -25,9 +25,10 @@ export const MemberRow = memo(function MemberRow({ uid, onOpen }: MemberRowProps
   const { name, position, state, arrival } = summary;
   const isPaused = state === 'paused';
 
+  const lastSeen = summary.isLastSeenInArrival ? null : summary.lastSeen;
   const details = [
     isPaused ? null : summary.status,
-    isPaused || !position ? summary.statusLine : summary.lastSeen,
+    isPaused || !position ? summary.statusLine : lastSeen,
     isPoorFix(position)
       ? t('member.accuracy', { distance: formatDistanceLabel(position.accuracyM) })
       : null,

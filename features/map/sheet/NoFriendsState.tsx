@@ -11,7 +11,13 @@ import { spacing } from '@/theme';
 export function NoFriendsState(): ReactElement {
   const { t } = useTranslation('map');
   const ownMember = useOwnMember();
-  if (!ownMember) return <LoadingState label={t('sheet.waitingForSync')} />;
+  if (!ownMember) {
+    return (
+      <View style={styles.loading}>
+        <LoadingState label={t('sheet.waitingForSync')} />
+      </View>
+    );
+  }
 
   return (
     <View style={styles.state}>
@@ -35,6 +41,7 @@ export function NoFriendsState(): ReactElement {
 
 const styles = StyleSheet.create({
   state: { gap: spacing.lg, paddingTop: spacing.xs },
+  loading: { paddingTop: spacing.lg },
   button: { marginHorizontal: -spacing.sm },
   texts: { gap: spacing.xs },
 });

@@ -1,17 +1,28 @@
 import batteryIcon from '@iconify-icons/uil/battery-empty';
 import locationOffIcon from '@iconify-icons/uil/map-marker-slash';
 import offlineIcon from '@iconify-icons/uil/wifi-slash';
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui';
 import { useAppStore, useServices } from '@/contexts/ServicesContext';
 import { formatElapsedTime } from '@/features/shared/memberSummary';
+import {
+  isLocationProblem,
+  isPublishingPosition,
+  type SharingMode,
+} from '@/features/shared/sharingMode';
+import { useIsNarrowLayout } from '@/features/shared/useIsNarrowLayout';
+import { useSharingMode } from '@/features/shared/useSharingMode';
 import { isBatteryLow } from '@/lib/memberActivity';
 
 import { useToastAction } from '../useToastAction';
-import { isLocationProblem, isPublishingPosition, type SharingMode } from './sharingMode';
-import { useSharingMode } from './useSharingMode';
+
+/** On a narrow layout the text takes the icon's width, so that the banner covers less of the map. */
+function NoticeBanner({ icon, ...bannerProps }: ComponentProps<typeof Banner>): ReactElement {
+  const isNarrow = useIsNarrowLayout();
+  return <Banner icon={isNarrow ? undefined : icon} {...bannerProps} />;
+}
 
 function OfflineBanner({ mode }: { mode: SharingMode }): ReactElement {
   const { t } = useTranslation(['common', 'map']);
@@ -25,7 +36,7 @@ function OfflineBanner({ mode }: { mode: SharingMode }): ReactElement {
   );
 
   return (
-    <Banner
+    <NoticeBanner
       icon={offlineIcon}
       title={t('map:offline.title')}
       body={mode === 'paused' ? t('map:offline.paused') : deliveryText}
@@ -43,6 +54,7 @@ export function MapNotice(): ReactElement | null {
   const { t } = useTranslation('map');
   const { permissions } = useServices();
   const mode = useSharingMode();
+  const isNarrow = useIsNarrowLayout();
   const isOffline = useAppStore('connection', (connection) => connection.isOffline);
   const isSavingBattery = useAppStore(
     'device',
@@ -56,10 +68,10 @@ export function MapNotice(): ReactElement | null {
   if (mode === dismissedMode) return null;
   if (isLocationProblem(mode)) {
     return (
-      <Banner
+      <NoticeBanner
         icon={locationOffIcon}
         title={t(`sharing.${mode}.title`)}
-        body={t(`sharing.${mode}.body`)}
+        body={isNarrow ? undefined : t(`sharing.${mode}.body`)}
         action={{ label: t(`sharing.${mode}.action`), onPress: requestPermission.run }}
         onDismiss={dismiss}
       />
@@ -67,7 +79,7 @@ export function MapNotice(): ReactElement | null {
   }
   if (mode === 'sharing' && isSavingBattery) {
     return (
-      <Banner
+      <NoticeBanner
         icon={batteryIcon}
         title={t('lowBattery.title')}
         body={t('lowBattery.body')}

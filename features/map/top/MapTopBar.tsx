@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip, IconButton } from '@/components/ui';
 import { useAppStore } from '@/contexts/ServicesContext';
+import { useCrewName } from '@/features/shared/useCrewName';
 import { sizes, spacing } from '@/theme';
 
 import { SharingChip } from './SharingChip';
@@ -15,12 +16,12 @@ const MIN_WIDTH_FOR_COUNT = 160;
 const MIN_WIDTH_FOR_NAME = 120;
 
 export function MapTopBar({ onSharingPress }: { onSharingPress(): void }): ReactElement {
-  const { t } = useTranslation(['common', 'map']);
+  const { t } = useTranslation('map');
   const { fontScale } = useWindowDimensions();
-  const name = useAppStore('crew', (crew) => crew.name) ?? t('crew.unnamed');
+  const name = useCrewName();
   const memberCount = useAppStore('crew', (crew) => Object.keys(crew.members).length);
   const [slotWidth, setSlotWidth] = useState(Infinity);
-  const label = t('map:crewButton.label', { name, count: memberCount });
+  const label = t('crewButton.label', { name, count: memberCount });
   const hasCount = memberCount > 0 && slotWidth >= MIN_WIDTH_FOR_COUNT * fontScale;
 
   function openCrew(): void {

@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { Chip, useAnnouncement } from '@/components/ui';
 import { useAppStore } from '@/contexts/ServicesContext';
+import { isPublishingPosition, type SharingMode } from '@/features/shared/sharingMode';
+import { useIsLargeText } from '@/features/shared/useIsLargeText';
+import { useSharingMode } from '@/features/shared/useSharingMode';
 import { useTheme, type Colors } from '@/theme';
 
-import { isPublishingPosition, type SharingMode } from './sharingMode';
 import { useSharingEndTime } from './useSharingEndTime';
-import { useSharingMode } from './useSharingMode';
 
 function getDotColor(mode: SharingMode, isOffline: boolean): keyof Colors {
   if (mode === 'paused') return 'textStale';
@@ -20,6 +21,7 @@ export function SharingChip({ onPress }: { onPress(): void }): ReactElement {
   const { t } = useTranslation('map');
   const { colors } = useTheme();
   const mode = useSharingMode();
+  const isLargeText = useIsLargeText();
   const endTime = useSharingEndTime();
   const isOffline = useAppStore('connection', (connection) => connection.isOffline);
   const label = t(`sharing.${mode}.chip`);
@@ -35,7 +37,7 @@ export function SharingChip({ onPress }: { onPress(): void }): ReactElement {
     <Chip
       variant="floating"
       label={label}
-      detail={detail}
+      detail={isLargeText ? undefined : detail}
       aria-label={detail ? `${label} ${detail}` : label}
       dotColor={colors[getDotColor(mode, isOffline)]}
       onPress={onPress}
