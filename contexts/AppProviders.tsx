@@ -1,5 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,10 +6,11 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 
 import type { NativeViews } from '@/adapters';
-import { HapticsContext } from '@/components/ui';
+import { HapticsContext, SheetProvider } from '@/components/ui';
 import type { Services } from '@/services/types';
 import { ThemeProvider } from '@/theme';
 
+import { NameDraftsContext, type NameDrafts } from './NameDraftsContext';
 import { NativeViewsContext } from './NativeViewsContext';
 import { ServicesContext } from './ServicesContext';
 
@@ -24,6 +24,7 @@ interface AppProvidersProps {
 export function AppProviders({ services, views, children }: AppProvidersProps): ReactElement {
   const appearance = useStore(services.stores.profile, (profile) => profile.appearance);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const [nameDrafts] = useState<NameDrafts>(() => new Map());
 
   return (
     <ServicesContext value={services}>
@@ -33,7 +34,9 @@ export function AppProviders({ services, views, children }: AppProvidersProps): 
             <ThemeProvider scheme={appearance === 'system' ? systemScheme : appearance}>
               <GestureHandlerRootView style={styles.root}>
                 <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                  <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                  <NameDraftsContext value={nameDrafts}>
+                    <SheetProvider>{children}</SheetProvider>
+                  </NameDraftsContext>
                 </SafeAreaProvider>
               </GestureHandlerRootView>
             </ThemeProvider>

@@ -27,6 +27,8 @@ const lightColors = {
   destructiveBackground: '#FBE6E1',
   onDestructive: '#FFFFFF',
   avatarStale: '#C3CBCD',
+  /** Separates a pale member colour from a light surface. */
+  avatarOutline: 'rgba(12, 17, 20, 0.1)',
   markerBorder: '#FFFFFF',
   scrim: 'rgba(12, 17, 20, 0.6)',
   qrForeground: INK,

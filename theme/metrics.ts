@@ -5,7 +5,6 @@ export const spacing = {
   md: 12,
   lg: 16,
   xl: 24,
-  xxl: 32,
   gutter: 24,
 } as const;
 
@@ -46,8 +45,9 @@ export const sizes = {
   sheetHandleWidth: 36,
   sheetHandleHeight: 4,
   brandMark: 112,
-  qrCode: 260,
-  qrCodeCompact: 196,
+  /** Includes the quiet zone. */
+  qrCodeMin: 232,
+  qrCardMaxHeight: 348,
   scannerWindow: 250,
   radarDial: 224,
   radarDialCompact: 128,
@@ -56,9 +56,14 @@ export const sizes = {
   compactWindowHeight: 700,
 } as const;
 
-export const durationsMs = { fast: 120, normal: 200, slow: 320 } as const;
+export const durationsMs = { normal: 200, slow: 320 } as const;
 
 export const opacities = { pressed: 0.65, disabled: 0.4 } as const;
 
-/** `boxShadow` values. Cards are flat: only what floats over other content has a shadow. */
-export const shadows = { floating: '0 2px 10px rgba(12, 17, 20, 0.18)' } as const;
+/**
+ * `boxShadow` values. Cards are flat: only what floats over other content has a shadow. The
+ * second layer is an outline that shows only on a dark background.
+ */
+export const shadows = {
+  floating: '0 2px 10px rgba(12, 17, 20, 0.18), 0 0 0 1px rgba(255, 255, 255, 0.16)',
+} as const;

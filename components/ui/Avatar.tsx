@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, sizes } from '@/theme';
+import { radii, sizes, useTheme } from '@/theme';
 
 import { Text } from './Text';
 
@@ -16,11 +16,16 @@ interface AvatarProps {
 
 /** Decorative: the row or marker that contains it carries the name. */
 export function Avatar({ initials, color, size = sizes.avatar, style }: AvatarProps): ReactElement {
+  const { colors } = useTheme();
   const fontSize = Math.round(size * INITIALS_SIZE_RATIO);
   return (
     <View
       aria-hidden
-      style={[styles.avatar, { width: size, height: size, backgroundColor: color }, style]}
+      style={[
+        styles.avatar,
+        { width: size, height: size, backgroundColor: color, borderColor: colors.avatarOutline },
+        style,
+      ]}
     >
       <Text
         variant="bar"
@@ -38,6 +43,7 @@ export function Avatar({ initials, color, size = sizes.avatar, style }: AvatarPr
 const styles = StyleSheet.create({
   avatar: {
     borderRadius: radii.pill,
+    borderWidth: sizes.border,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -6,6 +6,9 @@ import { radii, spacing } from '@/theme';
 import { Text } from './Text';
 import { useTint, type Tint } from './tones';
 
+/** A badge shares its row with a name, which needs the width more. */
+const MAX_FONT_SCALE = 1.4;
+
 interface BadgeProps {
   label: string;
   tint?: Tint;
@@ -18,7 +21,7 @@ export function Badge({ label, tint = 'accentSoft', style }: BadgeProps): ReactE
   return (
     <View style={[styles.container, style]}>
       <View style={[styles.badge, { backgroundColor }]}>
-        <Text variant="label" tone={tone}>
+        <Text variant="label" tone={tone} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {label}
         </Text>
       </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { opacities, radii, sizes, spacing, useTheme, type Colors } from '@/theme';
+import { radii, sizes, spacing, useTheme, type Colors } from '@/theme';
 
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
@@ -23,6 +23,11 @@ const VARIANTS = {
   destructive: { tone: 'onDestructive', fill: 'destructive' },
   destructiveOutline: { tone: 'destructive', border: 'outline' },
 } satisfies Record<string, VariantColors>;
+
+/** A disabled button keeps its shape and a legible label, and loses its colour. */
+function getDisabledColors({ fill, border }: VariantColors): VariantColors {
+  return { tone: 'stale', fill: fill && 'field', border: border && 'divider' };
+}
 
 interface ButtonProps {
   label: string;
@@ -50,7 +55,8 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { tone, fill, border }: VariantColors = VARIANTS[variant];
+  const variantColors: VariantColors = VARIANTS[variant];
+  const { tone, fill, border } = isDisabled ? getDisabledColors(variantColors) : variantColors;
   const contentColor = useToneColor(tone);
 
   return (
@@ -65,7 +71,6 @@ export function Button({
         (isSmall || variant === 'ghost') && styles.small,
         fill && { backgroundColor: colors[fill] },
         border && { borderColor: colors[border], borderWidth: sizes.border },
-        isDisabled && styles.disabled,
         style,
       ]}
     >
@@ -95,6 +100,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   small: { minHeight: sizes.buttonSmall },
-  disabled: { opacity: opacities.disabled },
   label: { flexShrink: 1 },
 });

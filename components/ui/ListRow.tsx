@@ -1,6 +1,12 @@
 import angleRightIcon from '@iconify-icons/uil/angle-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { sizes, spacing, useTheme } from '@/theme';
 
@@ -8,6 +14,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import type { Tone } from './tones';
 import { Touchable } from './Touchable';
+
+/** At the default text size. Larger text gets proportionally more lines. */
+const TITLE_LINE_COUNT = 2;
 
 interface ListRowProps {
   title: string;
@@ -38,6 +47,7 @@ export function ListRow({
   style,
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const rowStyle = [
     styles.row,
     hasDivider && { borderBottomColor: colors.divider, borderBottomWidth: sizes.border },
@@ -47,7 +57,11 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" tone={titleTone} numberOfLines={2}>
+        <Text
+          variant="bodyStrong"
+          tone={titleTone}
+          numberOfLines={Math.ceil(TITLE_LINE_COUNT * fontScale)}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -23,7 +23,7 @@ interface ScreenProps extends TopBarProps {
   children: ReactNode;
   /** The screen's buttons. They stay at the bottom, above the keyboard. */
   footer?: ReactNode;
-  /** Pass false when the body is a list or a map. It then fills the space and has no gutter. */
+  /** Pass false when the body is a list. It then has no gutter, and pads for the bottom inset itself. */
   isScrollable?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
 }
@@ -42,10 +42,17 @@ export function Screen({
   const { fontScale } = useWindowDimensions();
   const { scrollViewRef, bodyRef, setFocusedField, handleViewportLayout } = useFieldScrolling();
   const isFooterPinned = !isScrollable || fontScale <= MAX_PINNED_FOOTER_FONT_SCALE;
+  const hasPinnedFooter = Boolean(footer) && isFooterPinned;
+  // Without a pinned footer, the content scrolls under the home indicator.
+  const bottomInsetStyle = { paddingBottom: insets.bottom };
 
   return (
     <View
-      style={[styles.fill, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}
+      style={[
+        styles.fill,
+        { backgroundColor: colors.background },
+        hasPinnedFooter && bottomInsetStyle,
+      ]}
     >
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       {/* Android draws edge to edge, so its window does not resize for the keyboard either. */}
@@ -60,7 +67,7 @@ export function Screen({
             tabIndex={0}
             onLayout={handleViewportLayout}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.grow}
+            contentContainerStyle={[styles.grow, !hasPinnedFooter && bottomInsetStyle]}
           >
             <View ref={bodyRef} style={[styles.body, contentStyle]}>
               <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
@@ -70,7 +77,7 @@ export function Screen({
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
-        {footer && isFooterPinned ? <View style={styles.footer}>{footer}</View> : null}
+        {hasPinnedFooter && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );

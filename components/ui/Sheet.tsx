@@ -21,6 +21,7 @@ import { durationsMs, spacing, ThemeProvider, useTheme } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { SheetBackground, SheetHandle } from './SheetChrome';
+import { SheetContainer } from './SheetProvider';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -28,7 +29,7 @@ const ANIMATION_CONFIG = { duration: durationsMs.slow };
 
 interface SheetProps {
   isOpen: boolean;
-  /** Called for the close button, a tap outside, a swipe down and Android's back button. */
+  /** Called for the close button, a tap outside, a swipe down, Android's back and VoiceOver's escape. */
   onClose(): void;
   title: string;
   body?: string;
@@ -79,7 +80,7 @@ function OpenSheet({
   const renderContainer = useCallback(
     (containerProps: PropsWithChildren) => (
       <ThemeProvider scheme={scheme}>
-        <View accessibilityViewIsModal style={styles.container} {...containerProps} />
+        <SheetContainer {...containerProps} />
       </ThemeProvider>
     ),
     [scheme],
@@ -124,6 +125,7 @@ function OpenSheet({
         <View
           role="dialog"
           aria-label={title}
+          onAccessibilityEscape={isDismissible ? onClose : undefined}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <View style={styles.header}>
@@ -149,7 +151,6 @@ function OpenSheet({
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   content: { gap: spacing.lg, paddingHorizontal: spacing.gutter },
   header: { gap: spacing.sm },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -25,7 +25,13 @@ export function TopBar({ title, onBack, action }: TopBarProps): ReactElement {
       </View>
       <View style={styles.title}>
         {typeof title === 'string' ? (
-          <Text role="heading" variant="bar" numberOfLines={1} style={styles.titleText}>
+          <Text
+            role="heading"
+            variant="bar"
+            align="center"
+            numberOfLines={2}
+            style={styles.titleText}
+          >
             {title}
           </Text>
         ) : (

@@ -20,6 +20,7 @@ export * from './SearchField';
 export * from './SectionLabel';
 export * from './Sheet';
 export * from './SheetChrome';
+export * from './SheetProvider';
 export * from './Text';
 export * from './TextField';
 export * from './Toast';

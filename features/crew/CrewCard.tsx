@@ -8,13 +8,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, Button, Card, ErrorBanner, Text } from '@/components/ui';
 import { useAppStore, useServices } from '@/contexts/ServicesContext';
-import { isPublishingPosition } from '@/features/map/top/sharingMode';
-import { useSharingMode } from '@/features/map/top/useSharingMode';
+import { isPublishingPosition } from '@/features/shared/sharingMode';
+import { useSharingMode } from '@/features/shared/useSharingMode';
 import { formatElapsedTime, joinLabels } from '@/features/shared/memberSummary';
 import { useAsyncAction } from '@/features/shared/useAsyncAction';
 import { useCrewName } from '@/features/shared/useCrewName';
 import { useOwnMember } from '@/features/shared/useOwnMember';
 import { radii, spacing } from '@/theme';
+
+import { useMemberCount } from './useMemberCount';
 
 /** Says when the crew last received this phone's position, or why it receives none. */
 function useDeliveryText(): string {
@@ -38,7 +40,7 @@ export function CrewCard(): ReactElement {
   const { sharing } = useServices();
   const crewName = useCrewName();
   const role = useOwnMember()?.role;
-  const memberCount = useAppStore('crew', (crew) => Object.keys(crew.members).length);
+  const memberCount = useMemberCount();
   const isPaused = useAppStore('profile', (profile) => profile.sharingPaused);
   const deliveryText = useDeliveryText();
   const toggle = useAsyncAction(() =>

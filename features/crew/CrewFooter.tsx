@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, IconTile, ListRow, SectionLabel } from '@/components/ui';
-import { useAppStore } from '@/contexts/ServicesContext';
 import { useIsOrganizer } from '@/features/shared/useOwnMember';
 import { spacing } from '@/theme';
 
 import { MeetingPointRow } from './MeetingPointRow';
+import { useMemberCount } from './useMemberCount';
 
 interface CrewFooterProps {
   onLeave(): void;
@@ -22,7 +22,7 @@ export function CrewFooter({ onLeave, onDelete }: CrewFooterProps): ReactElement
   const { t } = useTranslation(['crew', 'map']);
   const router = useRouter();
   const isOrganizer = useIsOrganizer();
-  const memberCount = useAppStore('crew', (crew) => Object.keys(crew.members).length);
+  const memberCount = useMemberCount();
 
   return (
     <View style={styles.footer}>

@@ -7,14 +7,20 @@ import { OfflineNote } from '@/features/shared/OfflineNote';
 import { spacing } from '@/theme';
 
 import { CrewCard } from './CrewCard';
+import { useMemberCount } from './useMemberCount';
 
 export function CrewHeader(): ReactElement {
   const { t } = useTranslation('crew');
+  const hasMembers = useMemberCount() > 0;
   return (
     <View style={styles.header}>
       <CrewCard />
-      <OfflineNote body={t('offline.body')} />
-      <SectionLabel style={styles.label}>{t('members.heading')}</SectionLabel>
+      {hasMembers && (
+        <>
+          <OfflineNote body={t('offline.body')} />
+          <SectionLabel style={styles.label}>{t('members.heading')}</SectionLabel>
+        </>
+      )}
     </View>
   );
 }

@@ -9,8 +9,10 @@ import { Badge, Icon, IconButton, ListRow } from '@/components/ui';
 import { useAppStore } from '@/contexts/ServicesContext';
 import { MemberAvatar } from '@/features/shared/MemberAvatar';
 import { joinLabels } from '@/features/shared/memberSummary';
+import { isPublishingPosition } from '@/features/shared/sharingMode';
 import { useMemberSummary } from '@/features/shared/useMemberSummary';
 import { useIsOrganizer } from '@/features/shared/useOwnMember';
+import { useSharingMode } from '@/features/shared/useSharingMode';
 import { radii, sizes, spacing, useTheme } from '@/theme';
 
 function ArrivalMark(): ReactElement {
@@ -31,7 +33,7 @@ export const CrewMemberRow = memo(function CrewMemberRow({
   uid,
   onManage,
 }: CrewMemberRowProps): ReactElement {
-  const { t } = useTranslation(['crew', 'common']);
+  const { t } = useTranslation(['crew', 'common', 'map']);
   const { colors } = useTheme();
   const router = useRouter();
   const summary = useMemberSummary(uid);
@@ -39,7 +41,16 @@ export const CrewMemberRow = memo(function CrewMemberRow({
   const role = useAppStore('crew', (crew) => crew.members[uid]?.role);
   const isManageable = useIsOrganizer() && !isOwn;
   const status = summary.state === 'paused' ? null : summary.status;
-  const statusLine = joinLabels([summary.statusLine, status, summary.lowBattery]);
+  const sharingMode = useSharingMode();
+  const isOwnLocationOff = isOwn && sharingMode !== 'paused' && !isPublishingPosition(sharingMode);
+  const statusLine = joinLabels([getStateText(), status, summary.lowBattery]);
+
+  function getStateText(): string {
+    if (isOwnLocationOff) return t('members.locationOff');
+    return summary.isLastSeenInArrival
+      ? t(`map:member.state.${summary.state}`)
+      : summary.statusLine;
+  }
 
   /** `undefined` keeps the row's chevron. */
   function renderTrailing(): ReactElement | null | undefined {
@@ -69,6 +80,7 @@ export const CrewMemberRow = memo(function CrewMemberRow({
           label={t('members.manage', { name })}
           variant="plain"
           onPress={() => onManage(uid)}
+          style={styles.manageButton}
         />
       )}
     </View>
@@ -83,6 +95,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: sizes.border,
   },
   summary: { flex: 1 },
+  manageButton: { marginRight: -spacing.sm },
   mark: {
     position: 'absolute',
     right: -spacing.xs,

@@ -31,6 +31,15 @@ describe('member list', () => {
     expect(getRow(sam)).toHaveTextContent(/joined, no location yet/);
   });
 
+  test('the own row says that location is off after the permission is revoked', async () => {
+    const { alex } = await openCrewAs('alex');
+
+    alex.location.setState({ foreground: 'blocked' });
+    await advanceTime(alex, 5000);
+
+    expect(getRow(alex)).toHaveTextContent(/location is off/);
+  });
+
   test('a row opens Direct', async () => {
     const { alex, sam } = await openCrewAs('alex');
 

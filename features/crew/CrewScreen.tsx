@@ -3,12 +3,14 @@ import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
 
-import { IconButton, LoadingState, Screen, Text } from '@/components/ui';
+import { IconButton, LoadingState, Screen } from '@/components/ui';
 import { useAppStore } from '@/contexts/ServicesContext';
 import { compareJoinOrder } from '@/features/shared/memberSummary';
+import { OfflineNote } from '@/features/shared/OfflineNote';
 import { useGoBack } from '@/features/shared/useGoBack';
 import { spacing } from '@/theme';
 
@@ -42,11 +44,14 @@ function useMemberUids(): string[] {
 function EmptyMemberList(): ReactElement {
   const { t } = useTranslation('crew');
   const isOffline = useAppStore('connection', (connection) => connection.isOffline);
-  if (!isOffline) return <LoadingState label={t('members.loading')} />;
   return (
-    <Text tone="secondary" style={styles.emptyText}>
-      {t('members.offline')}
-    </Text>
+    <View style={styles.emptyList}>
+      {isOffline ? (
+        <OfflineNote body={t('members.offline')} />
+      ) : (
+        <LoadingState label={t('members.loading')} />
+      )}
+    </View>
   );
 }
 
@@ -54,6 +59,7 @@ export function CrewScreen(): ReactElement {
   const { t } = useTranslation(['crew', 'common']);
   const router = useRouter();
   const goBack = useGoBack();
+  const insets = useSafeAreaInsets();
   const memberUids = useMemberUids();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = useCallback(() => setSheet(null), []);
@@ -78,6 +84,7 @@ export function CrewScreen(): ReactElement {
         renderItem={({ item: uid }) => <CrewMemberRow uid={uid} onManage={openMemberSheet} />}
         // Anchoring to a row would scroll the header away when a member joins above it.
         maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
         ListHeaderComponent={CrewHeader}
         ListEmptyComponent={EmptyMemberList}
         ListFooterComponent={
@@ -95,5 +102,5 @@ export function CrewScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  emptyText: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  emptyList: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xl },
 });

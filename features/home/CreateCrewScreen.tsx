@@ -2,6 +2,7 @@ import { Redirect, useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useNameDrafts } from '@/contexts/NameDraftsContext';
 import { useAppStore, useServices } from '@/contexts/ServicesContext';
 import { resetStack, type StackNavigation } from '@/features/shared/stackNavigation';
 import { useAsyncAction } from '@/features/shared/useAsyncAction';
@@ -10,6 +11,7 @@ import { CreateCrewView, type CreateCrewValues } from './CreateCrewView';
 
 export function CreateCrewScreen(): ReactElement {
   const { admission } = useServices();
+  const drafts = useNameDrafts();
   const navigation = useNavigation<StackNavigation>();
   const isInCrew = useAppStore('session', ({ status }) => status === 'in-crew');
   const isRadioConnected = useAppStore('connection', (connection) => connection.isRadioConnected);
@@ -18,6 +20,7 @@ export function CreateCrewScreen(): ReactElement {
   const creation = useAsyncAction(async (values: CreateCrewValues) => {
     Keyboard.dismiss();
     await admission.createCrew(values);
+    drafts.clear();
     setIsCreated(true);
   });
 
@@ -29,6 +32,10 @@ export function CreateCrewScreen(): ReactElement {
   if (isInCrew && !isBusy) return <Redirect href="/map" />;
   return (
     <CreateCrewView
+      defaultValues={{
+        crewName: drafts.get('crewName') ?? '',
+        displayName: drafts.get('displayName') ?? '',
+      }}
       isOffline={!isRadioConnected}
       isPending={isBusy}
       error={creation.error}

@@ -5,17 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button, ErrorBanner, Headline, Screen, type ErrorText } from '@/components/ui';
+import { useNameDrafts } from '@/contexts/NameDraftsContext';
+import { DisplayNameField } from '@/features/shared/DisplayNameField';
 import { NameField } from '@/features/shared/NameField';
 import { NeedsInternetBanner } from '@/features/shared/NeedsInternetBanner';
 import { useGoBack } from '@/features/shared/useGoBack';
 import { crewNameSchema, displayNameSchema } from '@/lib/textInput';
-import { MAX_CREW_NAME_GRAPHEMES, MAX_DISPLAY_NAME_GRAPHEMES } from '@/packages/shared';
+import { MAX_CREW_NAME_GRAPHEMES } from '@/packages/shared';
 
 const formSchema = z.object({ crewName: crewNameSchema, displayName: displayNameSchema });
 export type CreateCrewValues = z.infer<typeof formSchema>;
 
 interface CreateCrewViewProps {
-  defaultValues?: CreateCrewValues;
+  defaultValues: CreateCrewValues;
   isOffline?: boolean;
   isPending?: boolean;
   error?: ErrorText | null;
@@ -23,7 +25,7 @@ interface CreateCrewViewProps {
 }
 
 export function CreateCrewView({
-  defaultValues = { crewName: '', displayName: '' },
+  defaultValues,
   isOffline = false,
   isPending = false,
   error,
@@ -31,6 +33,7 @@ export function CreateCrewView({
 }: CreateCrewViewProps): ReactElement {
   const { t } = useTranslation('home');
   const goBack = useGoBack();
+  const drafts = useNameDrafts();
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues,
@@ -58,22 +61,15 @@ export function CreateCrewView({
         maxGraphemeCount={MAX_CREW_NAME_GRAPHEMES}
         label={t('create.crewName')}
         hint={t('create.crewNameHint')}
+        placeholder={t('create.crewNamePlaceholder')}
         autoFocus
         autoComplete="off"
         returnKeyType="next"
         submitBehavior="submit"
+        onChangeText={(text) => drafts.set('crewName', text)}
         onSubmitEditing={() => setFocus('displayName')}
       />
-      <NameField
-        control={control}
-        name="displayName"
-        maxGraphemeCount={MAX_DISPLAY_NAME_GRAPHEMES}
-        label={t('displayName.label')}
-        hint={t('displayName.hint')}
-        autoComplete="given-name"
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
-      />
+      <DisplayNameField control={control} name="displayName" onSubmitEditing={submitForm} />
     </Screen>
   );
 }

@@ -47,7 +47,7 @@ export function HomeScreen(): ReactElement {
         {crewEndReason && (
           <Banner
             tint="neutral"
-            icon={infoIcon}
+            icon={isCompact ? undefined : infoIcon}
             title={t(`crewEnd.${crewEndReason}.title`)}
             body={t(`crewEnd.${crewEndReason}.body`)}
             onDismiss={membership.dismissCrewEndReason}

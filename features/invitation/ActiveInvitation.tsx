@@ -12,10 +12,10 @@ import { useCrewName } from '@/features/shared/useCrewName';
 import { useIsCompactWindow } from '@/features/shared/useIsCompactWindow';
 import { spacing } from '@/theme';
 
-import { InvitationCard } from './InvitationCard';
 import { InvitationChangeSheet, type InvitationChange } from './InvitationChangeSheet';
 import { InviteLayout } from './InviteLayout';
 import type { SavedReason } from './inviteState';
+import { QrCodeCard } from './QrCodeCard';
 
 interface ActiveInvitationProps {
   link: string;
@@ -51,6 +51,7 @@ export function ActiveInvitation({
       {!isCompact && (
         <Headline title={t('headline', { crewName })} body={savedReason ? undefined : t('body')} />
       )}
+      <QrCodeCard link={link} expiresAtMs={expiresAtMs} />
       {isOffline && (
         <Banner icon={offlineIcon} title={t('savedNote.offlineTitle')} body={t('savedNote.body')} />
       )}
@@ -62,7 +63,6 @@ export function ActiveInvitation({
           action={{ label: t('common:tryAgain'), onPress: onRetry }}
         />
       )}
-      <InvitationCard link={link} expiresAtMs={expiresAtMs} />
       <View style={styles.buttons}>
         <Button
           isSmall
@@ -82,7 +82,7 @@ export function ActiveInvitation({
         />
       </View>
       {isCompact && (
-        <Text variant="subline" tone="secondary" align="center">
+        <Text variant="subline" tone="secondary" align="center" style={styles.note}>
           {t('body')}
         </Text>
       )}
@@ -92,6 +92,7 @@ export function ActiveInvitation({
 }
 
 const styles = StyleSheet.create({
+  note: { marginTop: spacing.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

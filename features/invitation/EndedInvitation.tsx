@@ -1,10 +1,11 @@
 import clockIcon from '@iconify-icons/uil/clock';
 import linkBrokenIcon from '@iconify-icons/uil/link-broken';
 import qrCodeIcon from '@iconify-icons/uil/qrcode-scan';
+import offlineIcon from '@iconify-icons/uil/wifi-slash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorBanner, MessageState, Text } from '@/components/ui';
+import { Banner, Button, ErrorBanner, MessageState } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAsyncAction } from '@/features/shared/useAsyncAction';
 
@@ -24,11 +25,10 @@ export function EndedInvitation({ reason, isOffline }: EndedInvitationProps): Re
 
   const footer = (
     <>
-      <ErrorBanner error={renewal.error} />
-      {isOffline && !renewal.error && (
-        <Text variant="subline" tone="amber" align="center">
-          {t('renewOffline')}
-        </Text>
+      {isOffline ? (
+        <Banner icon={offlineIcon} title={t('renewOffline')} />
+      ) : (
+        <ErrorBanner error={renewal.error} />
       )}
       <Button
         label={t('renew')}

@@ -1,11 +1,12 @@
-import lockIcon from '@iconify-icons/uil/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Card, Icon, Text, useAnnouncement } from '@/components/ui';
+import { Badge, Card, Text, useAnnouncement } from '@/components/ui';
 import type { InvitationPreview } from '@/services/types';
-import { radii, sizes, spacing } from '@/theme';
+import { radii, spacing } from '@/theme';
+
+import { MemberStack } from './MemberStack';
 
 export function InvitationCard({ preview }: { preview: InvitationPreview }): ReactElement {
   const { t } = useTranslation('join');
@@ -20,7 +21,7 @@ export function InvitationCard({ preview }: { preview: InvitationPreview }): Rea
         {title}
       </Text>
       <View style={styles.note}>
-        <Icon icon={lockIcon} size={sizes.iconSmall} tone="secondary" />
+        <MemberStack memberCount={memberCount} />
         <Text variant="subline" tone="secondary" style={styles.noteText}>
           {t('form.memberCount', { count: memberCount })}
         </Text>

@@ -2,6 +2,7 @@ import { Redirect, useNavigation, useRouter } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useNameDrafts } from '@/contexts/NameDraftsContext';
 import { useAppStore, useServices } from '@/contexts/ServicesContext';
 import { resetStack, type StackNavigation } from '@/features/shared/stackNavigation';
 import { useAsyncAction } from '@/features/shared/useAsyncAction';
@@ -27,6 +28,7 @@ function JoinFlow({ invitation }: { invitation: InvitationSecret | 'malformed' }
   const { admission, inbox } = useServices();
   const router = useRouter();
   const navigation = useNavigation<StackNavigation>();
+  const drafts = useNameDrafts();
   const ownMember = useOwnMember();
   const isRadioConnected = useAppStore('connection', (connection) => connection.isRadioConnected);
   const { state, retry } = useInvitationPreview(invitation);
@@ -37,6 +39,7 @@ function JoinFlow({ invitation }: { invitation: InvitationSecret | 'malformed' }
   const join = useAsyncAction(async (displayName: string) => {
     if (invitation === 'malformed') throw new AppError('invitation-malformed');
     await admission.joinCrew(invitation, displayName);
+    drafts.clear();
     setHasJoined(true);
   });
 
@@ -57,7 +60,7 @@ function JoinFlow({ invitation }: { invitation: InvitationSecret | 'malformed' }
   return (
     <JoinView
       state={state}
-      defaultDisplayName={ownMember?.displayName ?? ''}
+      defaultDisplayName={drafts.get('displayName') || (ownMember?.displayName ?? '')}
       isOffline={!isRadioConnected}
       join={join}
       onRetry={retry}

@@ -6,12 +6,11 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { Button, ErrorBanner, LoadingState, Screen } from '@/components/ui';
-import { NameField } from '@/features/shared/NameField';
+import { DisplayNameField } from '@/features/shared/DisplayNameField';
 import { NeedsInternetBanner } from '@/features/shared/NeedsInternetBanner';
 import type { AsyncAction } from '@/features/shared/useAsyncAction';
 import { useGoBack } from '@/features/shared/useGoBack';
 import { displayNameSchema } from '@/lib/textInput';
-import { MAX_DISPLAY_NAME_GRAPHEMES } from '@/packages/shared';
 
 import { InvitationCard } from './InvitationCard';
 import { InvitationErrorView } from './InvitationErrorView';
@@ -36,7 +35,7 @@ export function JoinView({
   join,
   onRetry,
 }: JoinViewProps): ReactElement {
-  const { t } = useTranslation(['join', 'home']);
+  const { t } = useTranslation('join');
   const goBack = useGoBack();
   const [unconfirmedName, setUnconfirmedName] = useState<string | null>(null);
   const { control, handleSubmit } = useForm({
@@ -80,16 +79,7 @@ export function JoinView({
   return (
     <Screen title={t('barTitle')} onBack={goBack} footer={footer}>
       <InvitationCard preview={preview} />
-      <NameField
-        control={control}
-        name="displayName"
-        maxGraphemeCount={MAX_DISPLAY_NAME_GRAPHEMES}
-        label={t('home:displayName.label')}
-        hint={t('home:displayName.hint')}
-        autoComplete="given-name"
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
-      />
+      <DisplayNameField control={control} name="displayName" onSubmitEditing={submitForm} />
       {isConfirming && (
         <SwitchCrewSheet
           newCrewName={preview.crewName}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 
 import { BackgroundSharingView } from './BackgroundSharingView';
-import { useIsBackgroundAllowed } from './useLocationAccess';
+import { useIsBackgroundAllowed } from './useIsBackgroundAllowed';
 
 export function BackgroundSharingScreen(): ReactElement {
   const { platform } = useServices().device.appInfo;

@@ -63,7 +63,7 @@ export function BackgroundSharingView({
           {platform === 'android' && (
             <Button
               isSmall
-              variant="filled"
+              variant="secondary"
               label={t('battery.action')}
               isLoading={batterySettings.isPending}
               onPress={batterySettings.run}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ConfirmSheet, Text } from '@/components/ui';
+import { useNameDrafts } from '@/contexts/NameDraftsContext';
 import { useAppStore, useServices } from '@/contexts/ServicesContext';
 import { OfflineNote } from '@/features/shared/OfflineNote';
 import { useAsyncAction } from '@/features/shared/useAsyncAction';
@@ -20,10 +21,12 @@ export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactEleme
   const { t } = useTranslation('settings', { keyPrefix: 'deleteAccount' });
   const router = useRouter();
   const { account, inbox } = useServices();
+  const drafts = useNameDrafts();
   const crewName = useCrewName();
   const isOrganizer = useIsOrganizer();
   const hasFriends = useAppStore('crew', (crew) => Object.keys(crew.members).length > 1);
   const deletion = useAsyncAction(async () => {
+    drafts.clear();
     try {
       await account.deleteAccount();
     } catch (error) {

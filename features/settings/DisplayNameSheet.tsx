@@ -5,40 +5,37 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button, ErrorBanner, Sheet } from '@/components/ui';
+import { useNameDrafts } from '@/contexts/NameDraftsContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { NameField } from '@/features/shared/NameField';
+import { DisplayNameField } from '@/features/shared/DisplayNameField';
 import { useAsyncAction, type AsyncAction } from '@/features/shared/useAsyncAction';
 import { displayNameSchema } from '@/lib/textInput';
-import { MAX_DISPLAY_NAME_GRAPHEMES } from '@/packages/shared';
 
 const formSchema = z.object({ displayName: displayNameSchema });
 
 interface DisplayNameFormProps {
-  currentName: string;
+  defaultName: string;
   save: AsyncAction<[displayName: string]>;
 }
 
-function DisplayNameForm({ currentName, save }: DisplayNameFormProps): ReactElement {
+function DisplayNameForm({ defaultName, save }: DisplayNameFormProps): ReactElement {
   const { t } = useTranslation('settings');
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { displayName: currentName },
+    defaultValues: { displayName: defaultName },
   });
-  const submit = (): void => void handleSubmit(({ displayName }) => save.run(displayName))();
+  const submitForm = (): void => void handleSubmit(({ displayName }) => save.run(displayName))();
 
   return (
     <>
-      <NameField
+      <DisplayNameField
         control={control}
         name="displayName"
-        label={t('name.field')}
-        maxGraphemeCount={MAX_DISPLAY_NAME_GRAPHEMES}
-        autoFocus
         returnKeyType="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <ErrorBanner error={save.error} />
-      <Button label={t('name.save')} isLoading={save.isPending} onPress={submit} />
+      <Button label={t('name.save')} isLoading={save.isPending} onPress={submitForm} />
     </>
   );
 }
@@ -51,21 +48,17 @@ interface DisplayNameSheetProps {
 export function DisplayNameSheet({ currentName, onClose }: DisplayNameSheetProps): ReactElement {
   const { t } = useTranslation('settings');
   const { inbox, membership } = useServices();
+  const drafts = useNameDrafts();
   const save = useAsyncAction(async (displayName: string) => {
     await membership.changeDisplayName(displayName);
+    drafts.clear();
     inbox.showToast(t('name.done'));
     onClose();
   });
 
   return (
-    <Sheet
-      isOpen
-      title={t('name.title')}
-      body={t('name.body')}
-      isDismissible={!save.isPending}
-      onClose={onClose}
-    >
-      <DisplayNameForm currentName={currentName} save={save} />
+    <Sheet isOpen title={t('name.title')} isDismissible={!save.isPending} onClose={onClose}>
+      <DisplayNameForm defaultName={drafts.get('displayName') || currentName} save={save} />
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen, SectionLabel, Text } from '@/components/ui';
 import { joinLabels } from '@/features/shared/memberSummary';
@@ -62,6 +63,7 @@ function LicensesHeader(): ReactElement {
 export function LicensesScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const goBack = useGoBack();
+  const insets = useSafeAreaInsets();
 
   return (
     <Screen title={t('licenses.title')} onBack={goBack} isScrollable={false}>
@@ -69,14 +71,14 @@ export function LicensesScreen(): ReactElement {
         data={SOFTWARE_CREDITS}
         renderItem={({ item }) => <CreditRow {...item} hasDivider />}
         ListHeaderComponent={LicensesHeader}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + spacing.lg }]}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+  list: { paddingHorizontal: spacing.gutter },
   header: { gap: spacing.sm, paddingBottom: spacing.md },
   softwareHeading: { marginTop: spacing.lg },
   row: { gap: spacing.xxs, paddingVertical: spacing.md },

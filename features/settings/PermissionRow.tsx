@@ -43,7 +43,7 @@ export function PermissionRow({
       {action && !isWorking && (
         <Button
           isSmall
-          variant="filled"
+          variant="secondary"
           label={action.label}
           aria-label={actionLabel}
           isLoading={request.isPending}

@@ -8,16 +8,16 @@ import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListRow } from '@/components/ui';
 import { useAppStore, useServices } from '@/contexts/ServicesContext';
-import { isLocationProblem } from '@/features/map/top/sharingMode';
+import { getLocationAccess, isLocationProblem } from '@/features/shared/sharingMode';
 
 import { PermissionRow } from './PermissionRow';
 import { SettingsSection } from './SettingsSection';
-import { useIsBackgroundAllowed, useLocationAccess } from './useLocationAccess';
+import { useIsBackgroundAllowed } from './useIsBackgroundAllowed';
 
 function LocationRow(): ReactElement {
   const { t } = useTranslation('settings');
   const { device, permissions } = useServices();
-  const access = useLocationAccess();
+  const access = useAppStore('device', (state) => getLocationAccess(state.locationPermission));
   const isWorking = !isLocationProblem(access);
 
   return (

@@ -111,6 +111,17 @@ describe('display name', () => {
     expect(screen.getByText(expectedError)).toBeOnTheScreen();
   });
 
+  test('the typed name is restored when the sheet is reopened', async () => {
+    const { sam } = await openSettingsAsSam();
+    await pressButton(sam, /Change your name/);
+    fireEvent.changeText(screen.getByLabelText('Your name'), 'Sammy');
+    await pressDialogButton(sam, 'Close');
+
+    await pressButton(sam, /Change your name/);
+
+    expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Sammy');
+  });
+
   test('a failed save shows the error and keeps the typed name', async () => {
     const { sam } = await openSettingsAsSam();
     sam.link.setMode('failing');

@@ -24,6 +24,7 @@ export function NameField<Values extends FieldValues>({
   control,
   name,
   maxGraphemeCount,
+  onChangeText,
   ...fieldProps
 }: NameFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
@@ -45,7 +46,10 @@ export function NameField<Values extends FieldValues>({
       value={value}
       error={error && errorText}
       onBlur={onBlur}
-      onChangeText={onChange}
+      onChangeText={(text) => {
+        onChange(text);
+        onChangeText?.(text);
+      }}
     />
   );
 }

@@ -150,6 +150,52 @@ describe('creating a crew', () => {
   });
 });
 
+describe('typed names', () => {
+  async function typeNamesAndGoBack(phone: FakePhone): Promise<void> {
+    await renderApp(phone);
+    await pressButton(phone, 'Create crew');
+    fireEvent.changeText(screen.getByLabelText('Crew name'), 'Main Stage');
+    fireEvent.changeText(screen.getByLabelText('Your name'), 'Kofi');
+    await pressButton(phone, 'Back');
+  }
+
+  test('are restored when Create crew is reopened', async () => {
+    const phone = await startPhone(createFakeServer());
+    await typeNamesAndGoBack(phone);
+
+    await pressButton(phone, 'Create crew');
+
+    expect(screen.getByLabelText('Crew name')).toHaveDisplayValue('Main Stage');
+    expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Kofi');
+  });
+
+  test('are restored when Join is reopened', async () => {
+    const { alex, server } = await createCrewScenario();
+    const link = await getInvitationLink(alex);
+    const phone = await startPhone(server);
+    await renderApp(phone);
+    await runInApp(phone, () => phone.links.openUrl(link));
+    fireEvent.changeText(screen.getByLabelText('Your name'), 'Kofi');
+    await pressButton(phone, 'Back');
+
+    await runInApp(phone, () => phone.links.openUrl(link));
+
+    expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Kofi');
+  });
+
+  test('are erased with the account', async () => {
+    const phone = await startPhone(createFakeServer());
+    await typeNamesAndGoBack(phone);
+    await pressButton(phone, 'Settings');
+    await pressButton(phone, /^Delete account and data/);
+    await pressButton(phone, 'Delete everything');
+
+    await pressButton(phone, 'Create crew');
+
+    expect(screen.getByLabelText('Your name')).toHaveDisplayValue('');
+  });
+});
+
 describe('links', () => {
   test('field case 13: an invitation at cold start opens Join with no route parameter', async () => {
     const { alex, server } = await createCrewScenario();
