@@ -44,7 +44,8 @@ export function DirectFooter({ target, state }: DirectFooterProps): ReactElement
     router.navigate({ pathname: '/radar', params });
   }
 
-  const isRadarProminent = target.kind === 'member' && isWithinRadarRange(state);
+  const isRadarProminent =
+    target.kind === 'member' && (isWithinRadarRange(state) || target.position === null);
   const isArrivalProminent = state.kind === 'guiding' && !isRadarProminent;
 
   return (

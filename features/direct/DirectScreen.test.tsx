@@ -60,6 +60,12 @@ describe('guidance', () => {
     expect(screen.getByText('Look for their pink screen')).toBeOnTheScreen();
   });
 
+  test('names no colour for a member who is out of sight', async () => {
+    await renderState('member-distant');
+
+    expect(screen.queryByText(/^Look for their/)).toBeNull();
+  });
+
   test('field case 14: shows no distance without an own fix', async () => {
     await renderState('no-own-fix');
 

@@ -20,6 +20,9 @@ import { DirectTags } from './DirectTags';
 import { TargetAvatar } from './TargetAvatar';
 import { useDirectState } from './useDirectState';
 
+/** Further away, nobody can see a lit screen. */
+const MAX_COLOR_HINT_DISTANCE_M = 1000;
+
 function Readout({ target, state }: { target: DirectTarget; state: DirectState }): ReactElement {
   if (state.kind === 'blocked') return <BlockedMessage target={target} reason={state.reason} />;
   return state.guidance.proximity === 'close' ? (
@@ -45,6 +48,8 @@ export function DirectView({ target }: { target: DirectTarget }): ReactElement {
   };
   // Within sight of the target the button leaves the corner and shows its label, if there is room.
   const isLightProminent = isWithinRadarRange(state) && target.kind !== 'spot' && !isCompact;
+  const isColorHintUseful =
+    state.kind === 'guiding' && state.guidance.distanceM <= MAX_COLOR_HINT_DISTANCE_M;
 
   return (
     <Screen
@@ -63,7 +68,7 @@ export function DirectView({ target }: { target: DirectTarget }): ReactElement {
     >
       <Readout target={target} state={state} />
       <DirectTags target={target} state={state} />
-      {target.kind === 'member' && state.kind === 'guiding' && (
+      {target.kind === 'member' && isColorHintUseful && (
         <ColorHint colorIndex={target.summary.colorIndex} />
       )}
       {isLightProminent && <Chip {...lightButtonProps} style={styles.lightChip} />}

@@ -1,5 +1,6 @@
 import locationOffIcon from '@iconify-icons/uil/map-marker-slash';
-import userIcon from '@iconify-icons/uil/user-times';
+import userIcon from '@iconify-icons/uil/user';
+import userRemovedIcon from '@iconify-icons/uil/user-times';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,13 @@ import { Button, MessageState, Screen } from '@/components/ui';
 import { useGoBack } from '@/features/shared/useGoBack';
 
 import type { DirectTarget } from './directState';
+
+const ICONS = {
+  member: userRemovedIcon,
+  'own-member': userIcon,
+  'meeting-point': locationOffIcon,
+  spot: locationOffIcon,
+};
 
 interface MissingTargetViewProps {
   kind: DirectTarget['kind'] | 'own-member';
@@ -30,7 +38,7 @@ export function MissingTargetView({ kind, formerName }: MissingTargetViewProps):
       footer={<Button label={t('backToMap')} onPress={() => router.dismissTo('/map')} />}
     >
       <MessageState
-        icon={kind === 'meeting-point' || kind === 'spot' ? locationOffIcon : userIcon}
+        icon={ICONS[kind]}
         tint="neutral"
         title={t(`${key}.title`, { name: formerName })}
         body={t(`${key}.body`)}

@@ -72,6 +72,7 @@ export function CrewMap({ viewport, openOverlay }: CrewMapProps): ReactElement {
           camera={camera}
           viewport={viewport}
 
+          isScaleVisible={isGridVisible}
           onClusterPress={openCluster}
         />
       </BaseMap>

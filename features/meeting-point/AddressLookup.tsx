@@ -1,4 +1,5 @@
 import searchIcon from '@iconify-icons/uil/search-alt';
+import noResultsIcon from '@iconify-icons/uil/search-minus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -27,7 +28,13 @@ export function AddressLookup({
   });
 
   if (candidates?.length === 0) {
-    return <SearchMessage title={t('address.notFound.title')} body={t('address.notFound.body')} />;
+    return (
+      <SearchMessage
+        icon={noResultsIcon}
+        title={t('address.notFound.title')}
+        body={t('address.notFound.body')}
+      />
+    );
   }
   if (candidates) {
     return (

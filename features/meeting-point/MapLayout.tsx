@@ -76,7 +76,13 @@ export function MapLayout({
             </View>
           )}
         </View>
-        <View style={[styles.panel, { backgroundColor: colors.card }, panelStyles[panelSize]]}>
+        <View
+          style={[
+            styles.panel,
+            { backgroundColor: colors.card, borderTopColor: colors.divider },
+            panelStyles[panelSize],
+          ]}
+        >
           {children}
         </View>
       </KeyboardAvoidingView>
@@ -110,9 +116,10 @@ const styles = StyleSheet.create({
   panel: {
     marginTop: -PANEL_OVERLAP,
     paddingTop: spacing.xl,
+    borderTopWidth: sizes.border,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
   contentPanel: { flexShrink: 1 },
-  fullPanel: { flex: 1, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  fullPanel: { flex: 1, borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
 });

@@ -55,7 +55,7 @@ export function OverviewPanel({ meetingPoint, ...handlers }: OverviewPanelProps)
         {isOrganizer ? (
           <OrganizerControls isDisabled={isOffline} {...handlers} />
         ) : (
-          <Text variant="subline" tone="secondary" align="center">
+          <Text variant="subline" tone="secondary" style={styles.viewOnlyNote}>
             {t('overview.viewOnly')}
           </Text>
         )}
@@ -86,4 +86,7 @@ export function NoMeetingPointPanel({ onClose }: { onClose(): void }): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: spacing.xs, paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs, paddingBottom: spacing.xs },
+  viewOnlyNote: { paddingBottom: spacing.xs },
+});

@@ -1,3 +1,7 @@
+import warningIcon from '@iconify-icons/uil/exclamation-triangle';
+import keyboardIcon from '@iconify-icons/uil/keyboard';
+import noResultsIcon from '@iconify-icons/uil/search-minus';
+import offlineIcon from '@iconify-icons/uil/wifi-slash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,6 +33,7 @@ export function SearchStatus({ state, onRetry }: SearchStatusProps): ReactElemen
     case 'offline':
       return (
         <SearchMessage
+          icon={state.kind === 'typing' ? keyboardIcon : offlineIcon}
           title={t(`search.${state.kind}.title`)}
           body={t(`search.${state.kind}.body`)}
         />
@@ -36,19 +41,28 @@ export function SearchStatus({ state, onRetry }: SearchStatusProps): ReactElemen
     case 'rejected':
       return (
         <SearchMessage
+          icon={warningIcon}
           title={t(`search.rejected.${state.reason}.title`)}
           body={t(`search.rejected.${state.reason}.body`, { maxLength: MAX_SEARCH_QUERY_LENGTH })}
         />
       );
     case 'failure':
       return (
-        <SearchMessage title={t('search.failure.title')} body={t('search.failure.body')}>
+        <SearchMessage
+          icon={warningIcon}
+          title={t('search.failure.title')}
+          body={t('search.failure.body')}
+        >
           <Button label={t('common:tryAgain')} variant="filled" isSmall onPress={onRetry} />
         </SearchMessage>
       );
     case 'results':
       return resultCount > 0 ? null : (
-        <SearchMessage title={t('search.noResults.title')} body={t('search.noResults.body')} />
+        <SearchMessage
+          icon={noResultsIcon}
+          title={t('search.noResults.title')}
+          body={t('search.noResults.body')}
+        />
       );
   }
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, ListRow, SectionLabel, Text } from '@/components/ui';
 import { useAppStore } from '@/contexts/ServicesContext';
 import { MemberAvatar } from '@/features/shared/MemberAvatar';
+import { useIsNarrowLayout } from '@/features/shared/useIsNarrowLayout';
 import { useMemberName } from '@/features/shared/useMemberName';
 import { SIGNAL_LEVEL_BY_BAND, type NearbyMember, type ProximityBand } from '@/stores/radarStore';
 import { radii, sizes, spacing, useTheme } from '@/theme';
@@ -37,18 +38,19 @@ function NearbyRow(props: NearbyRowProps): ReactElement | null {
   const { colors } = useTheme();
   const member = useAppStore('crew', ({ members }) => members[uid]);
   const name = useMemberName(uid);
+  const isNarrow = useIsNarrowLayout();
   if (!member || name === null) return null;
 
   const bandLabel = t(`band.${band}`);
   return (
     <ListRow
       title={name}
-      subtitle={bandLabel}
+      subtitle={isTarget && isNarrow ? t('list.targetSubtitle', { band: bandLabel }) : bandLabel}
       aria-label={t(isTarget ? 'list.targetRow' : 'list.row', { name, band: bandLabel })}
       leading={<MemberAvatar member={member} />}
       trailing={
         <View style={styles.trailing}>
-          {isTarget && <Badge label={t('list.targetBadge')} tint="accentSoft" />}
+          {isTarget && !isNarrow && <Badge label={t('list.targetBadge')} tint="accentSoft" />}
           <SignalBars band={band} />
         </View>
       }

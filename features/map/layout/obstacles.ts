@@ -11,9 +11,9 @@ import type { Footprint, LayoutItem } from './markerLayout';
 /** The bottom-right corner of the visible area that the two camera buttons take. */
 const CONTROLS_WIDTH = spacing.lg + sizes.touchTarget;
 const CONTROLS_HEIGHT = spacing.lg + 2 * sizes.touchTarget + spacing.sm;
-/** The bottom-left corner that the scale bar or the map provider's attribution takes. */
-const LEGEND_WIDTH = spacing.lg + MAX_SCALE_WIDTH;
-const LEGEND_HEIGHT = spacing.sm + spacing.xl;
+/** The bottom-left corner that the scale bar takes. */
+const SCALE_WIDTH = spacing.lg + MAX_SCALE_WIDTH;
+const SCALE_HEIGHT = spacing.md + spacing.xl;
 
 export function createPinObstacle(meetingPoint: MeetingPoint): LayoutItem {
   const { width, height } = estimatePinSize(meetingPoint.label);
@@ -43,8 +43,8 @@ export function createControlsObstacle({ center }: MapCamera, viewport: MapViewp
   return { coordinates: center, footprints: [footprint] };
 }
 
-export function createLegendObstacle({ center }: MapCamera, viewport: MapViewport): LayoutItem {
+export function createScaleObstacle({ center }: MapCamera, viewport: MapViewport): LayoutItem {
   const { left, bottom } = computeVisibleFootprint(viewport);
-  const footprint = { left, right: LEGEND_WIDTH - left, top: LEGEND_HEIGHT - bottom, bottom };
+  const footprint = { left, right: SCALE_WIDTH - left, top: SCALE_HEIGHT - bottom, bottom };
   return { coordinates: center, footprints: [footprint] };
 }

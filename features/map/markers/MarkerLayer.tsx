@@ -9,9 +9,9 @@ import { listMapMarkers } from '../layout/mapMarkers';
 import { placeMarkers } from '../layout/markerLayout';
 import {
   createControlsObstacle,
-  createLegendObstacle,
   createOwnObstacle,
   createPinObstacle,
+  createScaleObstacle,
   createVisibleArea,
 } from '../layout/obstacles';
 import { ClusterMarker } from './ClusterMarker';
@@ -25,11 +25,17 @@ const MAX_SPOT_OFFSET = 100;
 interface MarkerLayerProps {
   camera: MapCamera;
   viewport: MapViewport;
+  isScaleVisible: boolean;
   onClusterPress(uids: string[]): void;
 }
 
 /** Lays out every marker on each change; a marker is memoized and renders only if it differs. */
-export function MarkerLayer({ camera, viewport, onClusterPress }: MarkerLayerProps): ReactElement {
+export function MarkerLayer({
+  camera,
+  viewport,
+  isScaleVisible,
+  onClusterPress,
+}: MarkerLayerProps): ReactElement {
   const members = useAppStore('crew', (crew) => crew.members);
   const positions = useAppStore('crew', (crew) => crew.positions);
   const meetingPoint = useAppStore('crew', (crew) => crew.meetingPoint);
@@ -40,7 +46,7 @@ export function MarkerLayer({ camera, viewport, onClusterPress }: MarkerLayerPro
     meetingPoint && createPinObstacle(meetingPoint),
     ownFix && createOwnObstacle(ownFix),
     createControlsObstacle(camera, viewport),
-    createLegendObstacle(camera, viewport),
+    isScaleVisible ? createScaleObstacle(camera, viewport) : null,
   ].filter((obstacle) => obstacle !== null);
   const items = listMapMarkers({ members, positions }, spots, viewport, camera.zoom);
   const markers = placeMarkers(items, obstacles, createVisibleArea(camera, viewport), camera.zoom);
