@@ -68,7 +68,6 @@ export const spotSchema = labeledCoordinatesSchema.extend({ id: z.string() });
 export type Spot = z.infer<typeof spotSchema>;
 
 export const searchHistoryEntrySchema = z.object({ text: z.string(), atMs: z.number() });
-export type SearchHistoryEntry = z.infer<typeof searchHistoryEntrySchema>;
 
 export type SharingDuration = 'two-hours' | 'until-6am' | 'three-days' | 'until-paused';
 
