@@ -13,6 +13,16 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
 ];
 
+/** These need neither Flow nor Expo's Babel plugins, so SWC compiles them, many times faster. */
+const SWC_PACKAGES = [
+  '@iconify-icons',
+  '@noble',
+  '@scure',
+  '@shopify/flash-list',
+  'react-native-(gesture-handler|reanimated|screens|svg)',
+];
+const SWC_OPTIONS = { jsc: { transform: { react: { runtime: 'automatic' } } } };
+
 const sharedOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/functions/build', '<rootDir>/dev/[^/]+/package.json'],
@@ -30,6 +40,7 @@ function createPlatformProject(platform) {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    transform: { [`/node_modules/(${SWC_PACKAGES.join('|')})/.+\\.[jt]sx?$`]: ['@swc/jest', SWC_OPTIONS] },
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPlatformTests.js'],
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/adapters/device/**/*.test.ts'],
   };

@@ -3,6 +3,12 @@ require('react-native-gesture-handler/jestSetup');
 // As on a phone. Without it expo-router assumes a server, and runs its layout effects late.
 globalThis.navigator = { product: 'ReactNative' };
 
+// React captures a stack trace for each element, and Jest raises Node's limit of 10 frames to 100.
+Error.stackTraceLimit = 10;
+
+// The preset's `jest.fn` would record each of the calls that React makes for every component.
+performance.now = Date.now;
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
 // The official mock lacks `useReducedMotion`. It is extended at its own path, from which
