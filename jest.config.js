@@ -26,6 +26,8 @@ const SWC_OPTIONS = { jsc: { transform: { react: { runtime: 'automatic' } } } };
 const sharedOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/functions/build', '<rootDir>/dev/[^/]+/package.json'],
+  // Reading a global of Jest's sandbox is slow, and React reads these for each element.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Reflect'],
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
 };
 
@@ -40,7 +42,9 @@ function createPlatformProject(platform) {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    transform: { [`/node_modules/(${SWC_PACKAGES.join('|')})/.+\\.[jt]sx?$`]: ['@swc/jest', SWC_OPTIONS] },
+    transform: {
+      [`/node_modules/(${SWC_PACKAGES.join('|')})/.+\\.[jt]sx?$`]: ['@swc/jest', SWC_OPTIONS],
+    },
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPlatformTests.js'],
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/adapters/device/**/*.test.ts'],
   };

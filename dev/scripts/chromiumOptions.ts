@@ -19,6 +19,8 @@ export function getChromiumOptions(): LaunchOptions {
     args: [
       // Without a GPU, emulating one costs more than drawing in software.
       '--disable-gpu',
+      // Tabs in one process share the compiled bundle.
+      '--process-per-site',
       `--disable-features=${DISABLED_FEATURES.join(',')}`,
       // After a failed request the Firestore SDK pings a Google host. These keep it on loopback.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',

@@ -6,7 +6,7 @@ import type { Script } from './runScript';
 /** Builds the functions and starts the emulators, which run until the script ends. */
 export async function startEmulators(
   script: Script,
-  { configPath = 'firebase.json' } = {},
+  { configPath = 'firebase.json', env = {} } = {},
 ): Promise<void> {
   requireExecutable('java');
   const firebasePath = requireExecutable('firebase');
@@ -25,5 +25,6 @@ export async function startEmulators(
       `--config=${configPath}`,
     ],
     /All emulators ready/,
+    { env },
   );
 }

@@ -1,6 +1,10 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
-import { context as createEsbuildContext } from 'esbuild';
+import { build } from 'esbuild';
+import sirv from 'sirv';
 
 import { buildStreetMap } from './buildStreetMap';
 import { PREVIEW_DIRECTORY } from './paths';
@@ -8,6 +12,9 @@ import { LOOPBACK_HOST } from './prerequisites';
 import type { Script } from './runScript';
 
 export const PREVIEW_PORT = 8081;
+
+/** With a cacheable response, the app's frame reuses the bundle that the panel has compiled. */
+const CACHE_MAX_AGE_S = 3600;
 
 /** Starts Metro, which reloads the preview on each edit. Resolves with its URL. */
 export async function startPreviewDevServer(script: Script, demoLink: string): Promise<string> {
@@ -28,12 +35,18 @@ export async function servePreviewExport(script: Script): Promise<string> {
   });
 
   const outputDirectory = path.join(PREVIEW_DIRECTORY, 'dist');
-  const esbuildContext = await createEsbuildContext({});
-  const { port } = await esbuildContext.serve({
-    host: LOOPBACK_HOST,
-    port: 0,
-    servedir: outputDirectory,
-    fallback: path.join(outputDirectory, 'index.html'),
+  // Halves what each page parses, in far less time than Metro's minifier, and keeps the names.
+  await build({
+    entryPoints: [path.join(outputDirectory, '**/*.js')],
+    outbase: outputDirectory,
+    outdir: outputDirectory,
+    allowOverwrite: true,
+    minifyWhitespace: true,
+    logLevel: 'error',
   });
+
+  const server = createServer(sirv(outputDirectory, { single: true, maxAge: CACHE_MAX_AGE_S }));
+  await once(server.listen(0, LOOPBACK_HOST), 'listening');
+  const { port } = server.address() as AddressInfo;
   return `http://${LOOPBACK_HOST}:${port}`;
 }

@@ -1,12 +1,17 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
+import type { RunOptions } from 'axe-core';
 
 import { SCREEN_SIZES } from '@/dev/preview/gallery/galleryApi';
 import { openFixturePage, showFixture } from '@/dev/scripts/fixturePage';
 
+declare const axe: typeof import('axe-core');
+
 /** Fixture names are known only in the browser, so each test takes every nth fixture. */
 const SHARD_COUNT = 4;
-const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const AXE_OPTIONS: RunOptions = {
+  runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+  resultTypes: ['violations'],
+};
 
 test.use({ viewport: SCREEN_SIZES[0] });
 
@@ -16,16 +21,16 @@ for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex++) {
   }) => {
     test.slow();
     const { fixtureNames, importErrors } = await openFixturePage(page);
+    await page.addScriptTag({ path: require.resolve('axe-core') });
     const shardNames = fixtureNames.filter((_name, index) => index % SHARD_COUNT === shardIndex);
     const findings: string[] = [];
 
     for (const name of shardNames) {
       await showFixture(page, name, 'light');
-      const { violations } = await new AxeBuilder({ page })
-        .options({ resultTypes: ['violations'] })
-        .withTags(WCAG_TAGS)
-        .setLegacyMode()
-        .analyze();
+      const violations = await page.evaluate(
+        async (options) => (await axe.run(options)).violations,
+        AXE_OPTIONS,
+      );
       for (const { id, nodes } of violations) {
         findings.push(`${name}: ${id}: ${nodes[0]?.html} ${nodes[0]?.failureSummary}`);
       }

@@ -32,9 +32,9 @@ export const test = base.extend<Fixtures>({
   async crew({ openPhone }, provide) {
     const alex = await openPhone();
     await alex.moveTo(ORGANIZER_POSITION);
-    await alex.allowPermission('Location');
     await createCrew(alex);
     const link = await shareInvitation(alex);
+    await alex.tap('Continue');
     await alex.expectMap();
     await provide({ alex, link });
   },
@@ -44,8 +44,8 @@ export const test = base.extend<Fixtures>({
   async sam({ crew, openPhone }, provide) {
     const sam = await openPhone(getNewPhoneUrl(crew.link));
     await sam.moveTo(MEMBER_POSITION);
-    await sam.allowPermission('Location');
     await joinAs(sam, 'Sam');
+    await sam.tap('Continue');
     await expect(sam.getMarker('Alex')).toBeAttached();
     await expect(crew.alex.getMarker('Sam')).toBeAttached();
     await provide(sam);
