@@ -121,7 +121,7 @@ export function createServices(adapters: Adapters): Services {
     stores,
     i18n,
     device: adapters,
-    account: createAccountService(context, { ...core, personalData }),
+    account: createAccountService(context, { ...core, i18n, inbox, personalData }),
     admission,
     arrivals,
     inbox,

@@ -1,3 +1,5 @@
+import type { i18n } from 'i18next';
+
 import { AppError } from '@/lib/appError';
 import { DEFAULT_PROFILE } from '@/stores/profileStore';
 
@@ -5,10 +7,13 @@ import type { ServiceContext } from '../context';
 import type { MembershipCheck } from '../crew/membershipCheck';
 import type { Session } from '../crew/session';
 import type { Records } from '../storage/records';
-import type { AccountService } from '../types';
+import { isTransportFailure } from '../sync/requests';
+import type { AccountService, InboxService } from '../types';
 import type { PersonalData } from './personalData';
 
 interface Dependencies {
+  i18n: i18n;
+  inbox: InboxService;
   membershipCheck: MembershipCheck;
   personalData: PersonalData;
   records: Records;
@@ -17,13 +22,26 @@ interface Dependencies {
 
 export function createAccountService(
   context: ServiceContext,
-  { membershipCheck, personalData, records, session }: Dependencies,
+  { i18n: { t }, inbox, membershipCheck, personalData, records, session }: Dependencies,
 ): AccountService {
   const { adapters, stores } = context;
 
   async function signOut(): Promise<void> {
     await adapters.auth.signOut();
     stores.connection.setState({ signedInUid: null });
+  }
+
+  async function deleteServerData(): Promise<void> {
+    try {
+      await context.callFunction('deleteAccount', {});
+    } catch (error) {
+      if (isTransportFailure(error)) {
+        membershipCheck.recordUnansweredDeletion(() =>
+          inbox.showToast(t('settings:deleteAccount.incomplete')),
+        );
+      }
+      throw error;
+    }
   }
 
   /** Attempts every step, even if one fails. */
@@ -48,7 +66,7 @@ export function createAccountService(
   return {
     async deleteAccount() {
       await membershipCheck.runWithoutWipe(async () => {
-        await context.callFunction('deleteAccount', {});
+        await deleteServerData();
         await wipeLocalData();
       });
       // Any request signs in, which creates the new guest account.

@@ -137,6 +137,29 @@ describe('deleting the account', () => {
     expect(getSpotLabels(sam)).toEqual(['Our tent']);
   });
 
+  test('is announced as a deletion, not a removal, after its reply was lost', async () => {
+    const { clock, sam } = await createSpotScenario();
+    sam.link.setMode('reply-lost');
+    await waitForErrorCode(clock, sam.services.account.deleteAccount());
+    sam.link.setMode('online');
+    await clock.advance(15_000);
+    expect(getState(sam, 'profile')).toMatchObject({ activeCrewId: null, crewEndReason: null });
+    expect(getState(sam, 'inbox').toasts).toMatchObject([
+      { text: expect.stringContaining('Your account was deleted') },
+    ]);
+  });
+
+  test('does not hide a removal 11 minutes after its request failed', async () => {
+    const { clock, alex, sam } = await createSpotScenario();
+    sam.link.setMode('failing');
+    await waitForErrorCode(clock, sam.services.account.deleteAccount());
+    sam.link.setMode('online');
+    await clock.advance(11 * 60_000);
+    await alex.services.membership.removeMember(sam.account.uid);
+    await clock.advance(15_000);
+    expect(getState(sam, 'profile').crewEndReason).toBe('removed');
+  });
+
   test('a crew can be created after its reply was lost', async () => {
     const { clock, sam } = await createSpotScenario();
     sam.link.setMode('reply-lost');
