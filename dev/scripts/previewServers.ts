@@ -35,13 +35,13 @@ export async function servePreviewExport(script: Script): Promise<string> {
   });
 
   const outputDirectory = path.join(PREVIEW_DIRECTORY, 'dist');
-  // Halves what each page parses, in far less time than Metro's minifier, and keeps the names.
+  // Halves what each page parses, in far less time than Metro's minifier.
   await build({
     entryPoints: [path.join(outputDirectory, '**/*.js')],
     outbase: outputDirectory,
     outdir: outputDirectory,
     allowOverwrite: true,
-    minifyWhitespace: true,
+    minify: true,
     logLevel: 'error',
   });
 

@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { test as base, expect, type BrowserContext, type WebError } from '@playwright/test';
 
 import { getNewPhoneUrl } from '@/dev/preview/panel/newPhoneUrl';
 
@@ -15,17 +15,41 @@ interface Fixtures {
   sam: Phone;
 }
 
-export const test = base.extend<Fixtures>({
-  async openPhone({ context }, provide) {
+interface WorkerFixtures {
+  /** Keeps the bundle cached between tests. They stay apart, since a phone's storage is its tab's. */
+  sharedContext: BrowserContext;
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  sharedContext: [
+    async ({ browser }, provide, { project }) => {
+      const { actionTimeout, baseURL, contextOptions, permissions, viewport } = project.use;
+      const context = await browser.newContext({
+        ...contextOptions,
+        baseURL,
+        permissions,
+        viewport,
+      });
+      context.setDefaultTimeout(actionTimeout ?? 0);
+      await provide(context);
+      await context.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  async openPhone({ sharedContext }, provide) {
     const uncaughtErrors: string[] = [];
-    context.on('weberror', (webError) => uncaughtErrors.push(String(webError.error().stack)));
+    const recordError = (webError: WebError) => uncaughtErrors.push(String(webError.error().stack));
+    sharedContext.on('weberror', recordError);
 
     await provide(async (path = '/') => {
-      const page = await context.newPage();
+      const page = await sharedContext.newPage();
       await page.goto(path);
       return new Phone(page);
     });
 
+    for (const page of sharedContext.pages()) await page.close();
+    sharedContext.off('weberror', recordError);
     expect(uncaughtErrors).toEqual([]);
   },
 
