@@ -50,6 +50,7 @@ describe('serveLinkPage', () => {
   it('serves its font', async () => {
     const response = await fetch(`${BASE_URL}/${TITLE_FONT_FILE}`);
     expect(response.headers.get('Content-Type')).toBe('font/ttf');
+    expect((await response.arrayBuffer()).byteLength).toBeGreaterThan(0);
   });
 
   it('associates both link paths with the iOS app', async () => {
